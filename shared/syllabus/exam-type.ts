@@ -1,0 +1,11 @@
+import { z } from "zod";
+
+export const examTypeSchema = z.enum([
+  "YKS",
+  "LGS",
+  "KPSS",
+  "ALES",
+  "DGS",
+  "YDS",
+]);
+export type ExamType = z.infer<typeof examTypeSchema>;
