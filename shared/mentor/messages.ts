@@ -1,0 +1,119 @@
+import { z } from "zod";
+import { languageSchema } from "@/shared/text/language";
+
+export const MAX_MESSAGE_LENGTH = 8000;
+export const MAX_TITLE_LENGTH = 80;
+
+/** What a follow-up chip asks for. */
+export const intentSchema = z.enum([
+  "hint",
+  "full_solution",
+  "another_way",
+  "similar",
+]);
+export type Intent = z.infer<typeof intentSchema>;
+
+const recordId = z.string().min(1).max(200);
+
+/** What a chat was opened from. */
+export const aboutSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("topic"), topicId: recordId }),
+  z.object({
+    type: z.literal("task"),
+    topicId: recordId.nullable(),
+    kind: z.enum(["study", "practice", "review"]),
+    minutes: z.int().min(1).max(720),
+  }),
+  z.object({ type: z.literal("mistake"), mistakeId: recordId }),
+]);
+export type About = z.infer<typeof aboutSchema>;
+
+const fraction = z.number().min(0).max(1);
+
+/** One question on an attached page. The box is in fractions of the upright page. */
+export const pickSchema = z.object({
+  page: z.int().min(1).max(10).default(1),
+  box: z.object({
+    x: fraction,
+    y: fraction,
+    w: fraction.positive(),
+    h: fraction.positive(),
+  }),
+  number: z.int().min(1).max(999).nullish(),
+});
+export type PickedQuestion = z.infer<typeof pickSchema>;
+
+export const questionSchema = z
+  .object({
+    id: z.uuid(),
+    threadId: z.uuid(),
+    text: z.string().trim().max(MAX_MESSAGE_LENGTH).default(""),
+    fileId: recordId.nullish(),
+    pick: pickSchema.nullish(),
+    /** The app's language, for a message whose own words do not show one. */
+    language: languageSchema.default("tr"),
+    intent: intentSchema.nullish(),
+    /** Read from a thread's first message only. */
+    about: aboutSchema.nullish(),
+  })
+  .refine(({ text, fileId }) => text !== "" || !!fileId, {
+    path: ["text"],
+    message: "Write a question or attach a file",
+  });
+export type Question = z.infer<typeof questionSchema>;
+
+/** Why an answer is `failed`. */
+export const answerFailureSchema = z.enum([
+  "stopped",
+  "answer_cut",
+  "question_too_long",
+  "attachment_missing",
+  "mentor_no_vision",
+  "mentor_loading",
+  "mentor_unavailable",
+  "mentor_busy",
+  "mentor_failed",
+]);
+export type AnswerFailure = z.infer<typeof answerFailureSchema>;
+
+export const messageSchema = z.object({
+  id: z.string(),
+  threadId: z.uuid(),
+  /** The student's message that this one is, or answers. Routes take this id. */
+  questionId: z.uuid(),
+  role: z.enum(["user", "mentor"]),
+  text: z.string(),
+  /** The id of the attached file. */
+  attachmentPath: z.string().nullable(),
+  attachmentType: z.enum(["image", "pdf"]).nullable(),
+  pick: pickSchema.nullable(),
+  intent: intentSchema.nullable(),
+  /** `sending` exists on the device only. */
+  status: z.enum(["sending", "streaming", "done", "failed"]),
+  failure: answerFailureSchema.nullable(),
+  reported: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** A question has one answer, which Retry and Regenerate replace. */
+export function answerIdOf(questionId: string): string {
+  return `${questionId}-answer`;
+}
+
+export const threadSchema = z.object({
+  id: z.uuid(),
+  title: z.string(),
+  about: aboutSchema.nullable(),
+  updatedAt: z.iso.datetime(),
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+/**
+ * A server-sent event: `event` is its name and `data` its JSON. Every stream gives the
+ * answer from its first character, and ends with `done` or `error`.
+ */
+export type AnswerEvent =
+  | { event: "chunk"; data: { text: string } }
+  | { event: "done"; data: { id: string } }
+  | { event: "error"; data: { code: AnswerFailure; message: string } };
