@@ -104,6 +104,8 @@ export function answerIdOf(questionId: string): string {
 export const threadSchema = z.object({
   id: z.uuid(),
   title: z.string(),
+  /** The start of the student's latest question in their own words. */
+  preview: z.string(),
   about: aboutSchema.nullable(),
   updatedAt: z.iso.datetime(),
 });
