@@ -15,7 +15,8 @@ export function addDays(day: Day, count: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return dayjs(to).diff(from, "day");
+  // Rounded, since a day whose midnight a clock change skips starts at 01:00.
+  return Math.round(dayjs(to).diff(from, "day", true));
 }
 
 /** 0 is Monday and 6 is Sunday. */
@@ -25,4 +26,14 @@ export function weekdayOf(day: Day): number {
 
 export function weekStartOf(day: Day): Day {
   return addDays(day, -weekdayOf(day));
+}
+
+/** Monday to Sunday of the week that holds the day. */
+export function weekOf(day: Day): Day[] {
+  const monday = weekStartOf(day);
+  return Array.from({ length: 7 }, (_, weekday) => addDays(monday, weekday));
+}
+
+export function msUntilNextDay(now: number): number {
+  return dayjs(now).endOf("day").valueOf() + 1 - now;
 }
