@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { boxSchema } from "@/shared/geometry/box";
+import { pageReadingSchema } from "@/shared/pages/reading";
 
 /** Everything on a page is placed in page units: from its top-left corner, on a page this wide. */
 export const PAGE_WIDTH = 1000;
@@ -85,8 +86,17 @@ export type TextBox = z.infer<typeof textBoxSchema>;
 /** Every record on a page has the id `<pageId>~<key>`, so a page loads alone. */
 export const notebookKinds = {
   notebookPage: notebookPageSchema,
+  pageReading: pageReadingSchema,
   inkBatch: inkBatchSchema,
   questionMark: questionMarkSchema,
   mentorNote: mentorNoteSchema,
   textBox: textBoxSchema,
 };
+
+export function idOnPage(pageId: string, key: string): string {
+  return `${pageId}~${key}`;
+}
+
+export function readingId(pageId: string): string {
+  return idOnPage(pageId, "reading");
+}
