@@ -3,7 +3,7 @@ import { boxSchema } from "@/shared/geometry/box";
 import { daySchema } from "@/shared/time/day";
 
 export const MAX_NOTE_LENGTH = 4_000;
-export const MAX_RICH_TEXT_LENGTH = 20_000;
+export const MAX_RICH_TEXT_LENGTH = 40_000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_COVERS = 50;
 
@@ -32,9 +32,6 @@ export const mistakeItemSchema = z.object({
   createdAt: instant,
   answer: optionSchema.nullable().default(null),
   cause: causeSchema.nullable().default(null),
-  /** A question that was typed in chat. */
-  questionText: z.string().max(MAX_RICH_TEXT_LENGTH).default(""),
-  mentorNote: z.string().max(MAX_RICH_TEXT_LENGTH).default(""),
   /** Paper-coloured patches over pencil marks. The picture under them is untouched. */
   covers: z.array(areaSchema).max(MAX_COVERS).default([]),
 });
@@ -49,7 +46,7 @@ const pictureSchema = areaSchema.extend({
 export type Picture = z.infer<typeof pictureSchema>;
 
 /**
- * What the page says about the item with the same id. Background work writes here alone,
+ * What the page or chat says about the item with the same id. Background work writes here alone,
  * so a late crop cannot overwrite an edit or revive a deleted item.
  */
 export const mistakeCropSchema = z.object({
@@ -60,6 +57,9 @@ export const mistakeCropSchema = z.object({
   pageTitle: z.string().max(MAX_TITLE_LENGTH),
   pageNumber: z.int().nullable(),
   questionNumber: z.int().nullable(),
+  /** A question that was typed in chat. */
+  questionText: z.string().max(MAX_RICH_TEXT_LENGTH),
+  mentorNote: z.string().max(MAX_RICH_TEXT_LENGTH),
   /** Read from the printed heading. The student's own choice comes first. */
   subjectId: id.nullable(),
   topicId: id.nullable(),
