@@ -1,0 +1,27 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+/** SORUDAS_STAND_INS lists, by name, the services to replace with their stand-ins. */
+const standIns = {
+  store: [
+    "@/lib/billing/subscription-service",
+    "@/dev/app/subscription-service",
+  ],
+  reminders: [
+    "@/lib/reminders/notification-service",
+    "@/dev/app/notification-service",
+  ],
+};
+const chosen = process.env.SORUDAS_STAND_INS?.split(",").filter(Boolean) ?? [];
+const swaps = new Map(chosen.map((name) => standIns[name]));
+
+const config = getDefaultConfig(__dirname);
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, swaps.get(name) ?? name, platform);
+
+module.exports = withNativeWind(config, {
+  input: "./global.css",
+  configPath: "./tailwind.config.ts",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
