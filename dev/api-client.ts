@@ -1,0 +1,76 @@
+import { AppError } from "@/shared/api/error";
+import type { Route, RouteInput, RouteReply } from "@/shared/api/route";
+
+export interface SendOptions {
+  form?: FormData;
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+}
+
+/** Any route's input, unchecked, so that bad input can be sent too. */
+export interface RawInput {
+  params?: object;
+  query?: object;
+  body?: unknown;
+}
+
+export interface ApiClient {
+  /** The reply, checked against the route's schema. A refusal throws its AppError. */
+  call<R extends Route>(
+    route: R,
+    input?: RouteInput<R>,
+    options?: SendOptions,
+  ): Promise<RouteReply<R>>;
+  /** The raw response, whatever its status. */
+  open(
+    route: Route,
+    input?: RawInput,
+    options?: SendOptions,
+  ): Promise<Response>;
+}
+
+function pathOf(route: Route, { params = {}, query = {} }: RawInput): string {
+  const path = route.path.replace(/:(\w+)/g, (_, name) =>
+    encodeURIComponent(Reflect.get(params, name)),
+  );
+  const search = new URLSearchParams(
+    Object.entries(query).filter(([, value]) => value !== undefined),
+  );
+  return search.size ? `${path}?${search}` : path;
+}
+
+/** Calls a server from Node, as the holder of `token`. */
+export function createApiClient(url: string, token?: string): ApiClient {
+  const open: ApiClient["open"] = (
+    route,
+    input = {},
+    { form, headers, signal } = {},
+  ) =>
+    fetch(url + pathOf(route, input), {
+      method: route.method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(!form &&
+          input.body !== undefined && { "content-type": "application/json" }),
+        ...headers,
+      },
+      body: form ?? JSON.stringify(input.body),
+      signal,
+    });
+
+  return {
+    open,
+    async call<R extends Route>(
+      route: R,
+      input?: RouteInput<R>,
+      options?: SendOptions,
+    ) {
+      const response = await open(route, input as RawInput, options);
+      if (!response.ok) {
+        const { error } = await response.json();
+        throw new AppError(response.status, error.code, error.message);
+      }
+      return route.reply?.parse(await response.json()) as RouteReply<R>;
+    },
+  };
+}

@@ -1,0 +1,16 @@
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+interface RowsResult extends PgQueryResultHKT {
+  type: { rows: this["row"][] };
+}
+
+/**
+ * Either engine, or a transaction on it. The embedded engine has one connection,
+ * so inside a transaction every query must go through that transaction.
+ */
+export type Database = PgDatabase<RowsResult>;
+
+export interface OpenDatabase {
+  db: Database;
+  close(): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from "@/server/feature";
+
+export function filesFeature(_context: Context): Feature {
+  return { handlers: [] };
+}

@@ -1,0 +1,18 @@
+import { sql } from "drizzle-orm";
+import type { Context, Feature } from "@/server/feature";
+import { implement } from "@/server/http/implement";
+import { healthRoutes } from "@/shared/health/routes";
+
+export function healthFeature({ db }: Context, features: Feature[]): Feature {
+  return {
+    handlers: [
+      implement(healthRoutes.health, async () => {
+        await db.execute(sql`select 1`);
+        const reports = await Promise.all(
+          features.map((feature) => feature.health?.()),
+        );
+        return Object.assign({ status: "ok" }, ...reports);
+      }),
+    ],
+  };
+}

@@ -1,0 +1,52 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import type { ErrorRequestHandler } from "express";
+import type { Logger } from "pino";
+import { RateLimited } from "@/server/limits/rate";
+import { AppError } from "@/shared/api/error";
+
+function explain(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+
+  // SQLSTATE class 22 is a value that the database cannot hold, such as a NUL character.
+  if (
+    error instanceof DrizzleQueryError &&
+    (error.cause as { code?: string } | undefined)?.code?.startsWith("22")
+  ) {
+    return new AppError(
+      400,
+      "invalid_input",
+      "The request holds a value that cannot be stored.",
+    );
+  }
+
+  // Express and its body parser mark the caller's faults with a 4xx status.
+  const { status = 500, limit } = Object(error) as {
+    status?: number;
+    limit?: number;
+  };
+  if (status === 413 && limit) {
+    return new AppError(413, "too_large", `The body is over ${limit} bytes.`);
+  }
+  if (error instanceof URIError || (Object(error).expose && status < 500)) {
+    return new AppError(
+      400,
+      "invalid_input",
+      "The address or the JSON body is malformed.",
+    );
+  }
+  return new AppError(500, "internal", "Something went wrong on the server.");
+}
+
+export function sendErrors(log: Logger): ErrorRequestHandler {
+  return (err: unknown, req, res, _next) => {
+    const { status, code, message } = explain(err);
+    if (code === "internal")
+      log.error({ err, route: req.route?.path }, "request failed");
+    if (res.headersSent) {
+      res.destroy();
+      return;
+    }
+    if (err instanceof RateLimited) res.set("Retry-After", String(err.seconds));
+    res.status(status).type("json").json({ error: { code, message } });
+  };
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from "@/server/feature";
+
+export function inkFeature(_context: Context): Feature {
+  return { handlers: [] };
+}

@@ -1,0 +1,5 @@
+import type { Context, Feature } from "@/server/feature";
+
+export function mentorFeature(_context: Context): Feature {
+  return { handlers: [] };
+}
