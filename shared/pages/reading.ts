@@ -43,7 +43,7 @@ export const pageReadingSchema = z.object({
   /** Null unless the heading names exactly one topic of the exam. */
   topicId: z.string().nullable(),
   /** The topic's subject, or the one subject that the heading names. */
-  subject: z.string().nullable(),
+  subjectId: z.string().nullable(),
   /** Null where the image is already straight and evenly lit, as a PDF's page is. */
   straightened: straightPageSchema.nullable(),
 });
