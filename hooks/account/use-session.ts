@@ -2,6 +2,6 @@ import { useStore } from "zustand";
 import { sessionStore, type Account } from "@/lib/session/session";
 
 /** Undefined while the device is being read; null when nobody is signed in. */
-export function useAccount(): Account | null | undefined {
+export function useSession(): Account | null | undefined {
   return useStore(sessionStore, (state) => state.account);
 }

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from "react";
+import type { DateFieldProps } from "./date-field";
+import { FIELD_TEXT, FieldFrame } from "@/components/ui/field-frame";
+
+export function DateField({
+  mode = "date",
+  value,
+  onChange,
+  min,
+  max = "9999-12-31",
+  ...labels
+}: DateFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...labels} focused={focused}>
+      <input
+        type={mode}
+        aria-label={labels.label}
+        aria-invalid={!!labels.error}
+        value={value}
+        min={min}
+        max={mode === "date" ? max : undefined}
+        onChange={(event) => onChange(event.target.value)}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        className={`${FIELD_TEXT} min-h-[50px] bg-transparent`}
+      />
+    </FieldFrame>
+  );
+}

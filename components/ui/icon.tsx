@@ -1,0 +1,38 @@
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json" with { type: "json" };
+import type { ReactElement } from "react";
+import { Text } from "react-native";
+import type { ColorName } from "@/constants/theme";
+import { useColors } from "@/hooks/ui/use-colors";
+
+export type IconName = keyof typeof glyphs;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A Material icon. It is decoration: the control around it carries the name. */
+export function Icon({
+  name,
+  size = 22,
+  color = "foreground",
+}: IconProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{
+        fontFamily: "MaterialIcons",
+        fontSize: size,
+        lineHeight: size,
+        width: size,
+        color: colors[color],
+      }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}

@@ -1,0 +1,40 @@
+import "@/lib/i18n/plural-rules";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { preferencesStore } from "@/lib/preferences/preferences";
+import * as en from "@/locales/en";
+import * as tr from "@/locales/tr";
+import type { Language } from "@/shared/text/language";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof en;
+  }
+}
+
+const deviceLanguage: Language =
+  getLocales()[0].languageCode === "tr" ? "tr" : "en";
+
+export function currentLanguage(): Language {
+  return preferencesStore.getState().language ?? deviceLanguage;
+}
+
+export const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: currentLanguage(),
+  resources: { en: { ...en }, tr: { ...tr } },
+  ns: Object.keys(en),
+  defaultNS: "common",
+  initAsync: false,
+  showSupportNotice: false,
+  // React already treats every value as text.
+  interpolation: { escapeValue: false },
+});
+
+preferencesStore.subscribe(() => {
+  if (i18n.language !== currentLanguage())
+    void i18n.changeLanguage(currentLanguage());
+});

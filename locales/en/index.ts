@@ -1,0 +1,13 @@
+export { default as account } from "./account.json";
+export { default as billing } from "./billing.json";
+export { default as common } from "./common.json";
+export { default as files } from "./files.json";
+export { default as formulas } from "./formulas.json";
+export { default as media } from "./media.json";
+export { default as mentor } from "./mentor.json";
+export { default as mistakes } from "./mistakes.json";
+export { default as mocks } from "./mocks.json";
+export { default as notebook } from "./notebook.json";
+export { default as parents } from "./parents.json";
+export { default as study } from "./study.json";
+export { default as sync } from "./sync.json";
