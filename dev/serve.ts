@@ -5,7 +5,7 @@ import { startWithStandIns } from "@/dev/stand-in-server";
 import { exitWithError, stopOnSignal } from "@/server/process";
 
 const server = await startWithStandIns({
-  env: { LOG_LEVEL: "warn", ...process.env },
+  env: { LOG_LEVEL: "warn", MENTOR_DOWNLOAD: "off", ...process.env },
   webRoot: process.argv[2],
   database: process.env.DATABASE_URL ? undefined : await openMemoryDatabase(),
 }).catch(exitWithError);

@@ -1,7 +1,7 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 interface RowsResult extends PgQueryResultHKT {
-  type: { rows: this["row"][] };
+  type: Record<"rows", this["row"][]>;
 }
 
 /**

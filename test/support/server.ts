@@ -56,12 +56,7 @@ export async function startTestServer(
     PORT: "0",
     DATA_DIR: dataDir,
     DATABASE_URL: scratch?.url,
-    // With no model named, the mentor is unavailable, and nothing is downloaded.
-    ...(!settings.MENTOR_URL &&
-      !settings.MENTOR_MODEL && {
-        MENTOR_BIN: join(dataDir, "no-engine"),
-        MENTOR_MODEL: join(dataDir, "no-model.gguf"),
-      }),
+    MENTOR_DOWNLOAD: "off",
     ...settings,
   };
   const logs: string[] = [];
