@@ -5,6 +5,7 @@ import { pageReadingSchema } from "@/shared/pages/reading";
 /** Everything on a page is placed in page units: from its top-left corner, on a page this wide. */
 export const PAGE_WIDTH = 1000;
 export const BLANK_PAGE_HEIGHT = 1800;
+export const MAX_STROKE_POINTS = 5000;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 5000;
 export const MAX_NOTE_LENGTH = 40_000;
@@ -30,11 +31,11 @@ export const inkColorSchema = z.enum(["black", "blue", "red"]);
 export type InkColor = z.infer<typeof inkColorSchema>;
 
 const packedStrokeSchema = z.object({
-  /** [x, y] points in the Encoded Polyline format, to one decimal. */
-  points: z
-    .string()
-    .max(40_000)
-    .regex(/^[?-~]+$/),
+  /** x, y, x, y, … in tenths of a page unit; each point counts from the one before. */
+  steps: z
+    .array(z.int())
+    .min(2)
+    .max(2 * MAX_STROKE_POINTS),
   color: inkColorSchema,
   width: z.number().positive().max(100),
 });
@@ -95,6 +96,10 @@ export const notebookKinds = {
 
 export function idOnPage(pageId: string, key: string): string {
   return `${pageId}~${key}`;
+}
+
+export function keyOnPage(recordId: string): string {
+  return recordId.slice(recordId.indexOf("~") + 1);
 }
 
 export function readingId(pageId: string): string {
