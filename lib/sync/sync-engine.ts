@@ -1,0 +1,83 @@
+import { createStore } from "zustand/vanilla";
+import type { UploadQueue } from "@/lib/files/upload-queue";
+import { isSaveError, saveError } from "@/lib/store/save-error";
+import { coalesce } from "@/lib/sync/coalesce";
+import { Puller, type SyncParts } from "@/lib/sync/puller";
+import { nextBatch, settleBatch } from "@/lib/sync/push";
+import { requeueAll } from "@/lib/sync/requeue";
+
+interface Activity {
+  runs: number;
+  /** The code of the failure that ended the last run. */
+  problem: string | null;
+}
+
+/** Pushes, pulls, and then uploads files: the server frees a file that no record names. */
+export class SyncEngine {
+  readonly activity = createStore<Activity>(() => ({ runs: 0, problem: null }));
+  readonly progress: Puller["progress"];
+  private readonly puller: Puller;
+  private readonly syncRecords = coalesce(() => this.exchange());
+
+  constructor(
+    private readonly parts: SyncParts,
+    private readonly uploads: UploadQueue,
+  ) {
+    this.puller = new Puller(parts);
+    this.progress = this.puller.progress;
+  }
+
+  /** Syncs all that was written before the call. It never rejects: failures show in the status. */
+  async run(): Promise<void> {
+    let problem: string | null = null;
+    this.activity.setState(({ runs }) => ({ runs: runs + 1 }));
+    try {
+      await this.syncRecords();
+      await this.uploads.sendAll();
+    } catch (error) {
+      problem = saveError(error).code;
+    }
+    this.activity.setState(({ runs }) => ({ runs: runs - 1, problem }));
+  }
+
+  private async exchange(): Promise<void> {
+    await this.puller.open();
+    await this.uploads.load();
+    await this.parts.replica.save().catch(unlessSaveError);
+    await this.pushAll();
+    while (this.puller.current.backfill) {
+      await this.puller.backfillOnePage();
+      await this.pushAll();
+    }
+    if (await this.noticeRestore(await this.puller.catchUp())) {
+      await this.exchange();
+    }
+  }
+
+  private async pushAll(): Promise<void> {
+    const { replica, clock, transport } = this.parts;
+    for (;;) {
+      const batch = await nextBatch(replica);
+      if (batch.length === 0) return;
+      const reply = await clock.learnFrom(() => transport.push(batch));
+      await this.noticeRestore(reply.revisionBefore);
+      await this.uploads.offer(reply.missingFileIds).catch(unlessSaveError);
+      await settleBatch(replica, clock, batch, reply)
+        .then(() => this.puller.skipOwnPush(reply))
+        .catch(unlessSaveError);
+    }
+  }
+
+  /** A server that is behind the cursor has lost writes it once confirmed. */
+  private async noticeRestore(serverRevision: number): Promise<boolean> {
+    if (serverRevision >= this.puller.current.cursor) return false;
+    await requeueAll(this.parts.replica);
+    await this.puller.startOver();
+    return true;
+  }
+}
+
+/** A full device goes on pushing: the server is then the only safe place for its changes. */
+function unlessSaveError(error: unknown): void {
+  if (!isSaveError(saveError(error))) throw error;
+}

@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { versionSchema } from "@/shared/sync/version";
+
+export const syncLimits = {
+  /** Characters of JSON in one record. Android cannot read back a row over 2 MB. */
+  recordLength: 256_000,
+  /** Characters of JSON in one push or pull, beyond its first record. */
+  batchLength: 400_000,
+  pushRecords: 500,
+  pullRecords: 2000,
+};
+
+export const recordIdSchema = z.string().regex(/^[\w.:~-]{1,200}$/);
+
+/** A record whose id is `<group>~<rest>` belongs to that group, which can be read alone. */
+export const GROUP_SEPARATOR = "~";
+
+/** A record as it travels. The kind is open, so that a release can carry kinds it does not know. */
+export const envelopeSchema = versionSchema.extend({
+  kind: z.string().regex(/^[a-zA-Z]{1,40}$/),
+  id: recordIdSchema,
+  /** Null is a tombstone. */
+  fields: z.record(z.string(), z.unknown()).nullable(),
+});
+export type Envelope = z.infer<typeof envelopeSchema>;
