@@ -1,22 +1,21 @@
+import { open } from "node:fs/promises";
 import { join } from "node:path";
-import lockfile from "proper-lockfile";
+import { tryLock } from "fs-native-extensions";
 import { SetupError } from "@/server/setup-error";
 
 export class DataDirInUse extends SetupError {}
 
-/** Two processes on one embedded database would silently lose rows. */
+/**
+ * Two processes on one embedded database would silently lose rows.
+ * The system's own lock ends with the process, so a crash leaves none behind.
+ */
 export async function lockDataDir(
   dataDir: string,
 ): Promise<() => Promise<void>> {
-  try {
-    return await lockfile.lock(dataDir, {
-      lockfilePath: join(dataDir, "database.lock"),
-      stale: 60_000,
-    });
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== "ELOCKED") throw error;
-    throw new DataDirInUse(
-      `Another Sorudaş server is using ${dataDir}. Stop it, or set another DATA_DIR.`,
-    );
-  }
+  const file = await open(join(dataDir, "database.lock"), "a+");
+  if (tryLock(file.fd)) return () => file.close();
+  await file.close();
+  throw new DataDirInUse(
+    `Another Sorudaş server is using ${dataDir}. Stop it, or set another DATA_DIR.`,
+  );
 }
