@@ -1,0 +1,103 @@
+import { MentorError } from "@/server/mentor/failure";
+
+export const MAX_WAITING_PER_STUDENT = 8;
+const MAX_WAITING = 2000;
+
+interface Line {
+  running: number;
+  waiting: (() => void)[];
+  /** When this student was last given a slot, counted in turns. */
+  servedAt: number;
+}
+
+/**
+ * Shares the model's slots between students. They take turns, whatever each has asked for,
+ * and none holds more than half of the slots.
+ */
+export class FairQueue {
+  private readonly lines = new Map<string, Line>();
+  private slots = 1;
+  private running = 0;
+  private waiting = 0;
+  private turn = 0;
+
+  resize(slots: number): void {
+    this.slots = slots;
+    this.dispatch();
+  }
+
+  async run<Result>(
+    studentId: string,
+    signal: AbortSignal,
+    work: () => Promise<Result>,
+  ): Promise<Result> {
+    signal.throwIfAborted();
+    // A newcomer goes ahead of the student just served, and behind those already waiting.
+    const line = this.lines.get(studentId) ?? {
+      running: 0,
+      waiting: [],
+      servedAt: this.turn - 0.5,
+    };
+    if (
+      line.waiting.length >= MAX_WAITING_PER_STUDENT ||
+      this.waiting >= MAX_WAITING
+    ) {
+      throw new MentorError("mentor_busy");
+    }
+    this.lines.set(studentId, line);
+    const admitted = await this.awaitTurn(line, signal);
+    try {
+      signal.throwIfAborted();
+      return await work();
+    } finally {
+      if (admitted) {
+        line.running -= 1;
+        this.running -= 1;
+      }
+      const isIdle = line.running === 0 && line.waiting.length === 0;
+      if (isIdle && this.lines.get(studentId) === line) {
+        this.lines.delete(studentId);
+      }
+      this.dispatch();
+    }
+  }
+
+  /** Resolves to false if the signal fires first. */
+  private awaitTurn(line: Line, signal: AbortSignal): Promise<boolean> {
+    return new Promise((resolve) => {
+      const leave = (admitted: boolean): void => {
+        signal.removeEventListener("abort", giveUp);
+        line.waiting.splice(line.waiting.indexOf(admit), 1);
+        this.waiting -= 1;
+        resolve(admitted);
+      };
+      const admit = (): void => leave(true);
+      const giveUp = (): void => leave(false);
+      signal.addEventListener("abort", giveUp);
+      line.waiting.push(admit);
+      this.waiting += 1;
+      this.dispatch();
+    });
+  }
+
+  private dispatch(): void {
+    while (this.running < this.slots) {
+      const line = this.nextLine();
+      if (!line) return;
+      line.running += 1;
+      line.servedAt = ++this.turn;
+      this.running += 1;
+      line.waiting[0]?.();
+    }
+  }
+
+  private nextLine(): Line | undefined {
+    const share = Math.max(1, Math.floor(this.slots / 2));
+    let next: Line | undefined;
+    for (const line of this.lines.values()) {
+      if (line.waiting.length === 0 || line.running >= share) continue;
+      if (!next || line.servedAt < next.servedAt) next = line;
+    }
+    return next;
+  }
+}
