@@ -1,5 +1,22 @@
 import type { Context, Feature } from "@/server/feature";
+import { implement } from "@/server/http/implement";
+import { pullRecords } from "@/server/sync/pull";
+import { pushRecords } from "@/server/sync/push";
+import { syncLimits } from "@/shared/sync/envelope";
+import { syncRoutes } from "@/shared/sync/routes";
 
-export function syncFeature(_context: Context): Feature {
-  return { handlers: [] };
+export function syncFeature({ db }: Context): Feature {
+  return {
+    handlers: [
+      implement(
+        syncRoutes.push,
+        ({ user, body }) =>
+          pushRecords(db, user.id, Date.now(), () => body.records),
+        { bodyBytes: syncLimits.pushBytes },
+      ),
+      implement(syncRoutes.pull, ({ user, query }) =>
+        pullRecords(db, user.id, query, Date.now()),
+      ),
+    ],
+  };
 }
