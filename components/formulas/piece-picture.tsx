@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from "react";
+import Svg, { Path } from "react-native-svg";
+import { useColors } from "@/hooks/ui/use-colors";
+import type { Piece } from "@/shared/formulas/routes";
+
+interface PiecePictureProps extends Piece {
+  scale: number;
+}
+
+/** A hairline outline gives the font's thin strokes the weight of the text around them. */
+const OUTLINE = 3;
+
+export const PiecePicture = memo(function PiecePicture({
+  width,
+  ascent,
+  depth,
+  path,
+  scale,
+}: PiecePictureProps): ReactElement {
+  const { foreground } = useColors();
+  return (
+    <Svg
+      width="100%"
+      height={(ascent + depth) * scale}
+      viewBox={`0 ${-ascent} ${width} ${ascent + depth}`}
+      style={{ position: "absolute", top: 0, overflow: "visible" }}
+    >
+      <Path
+        d={path}
+        fill={foreground}
+        stroke={foreground}
+        strokeWidth={OUTLINE}
+      />
+    </Svg>
+  );
+});

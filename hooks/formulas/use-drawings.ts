@@ -1,0 +1,38 @@
+import { useEffect, useSyncExternalStore } from "react";
+import { useCache } from "@/hooks/sync/use-cache";
+import { api } from "@/lib/api/client";
+import { Drawings } from "@/lib/formulas/drawings";
+import { onConnectionChange } from "@/lib/network/connection";
+import type { AccountCache } from "@/lib/store/cache";
+import { type Formula, formulaRoutes } from "@/shared/formulas/routes";
+
+const byAccount = new WeakMap<AccountCache, Drawings>();
+
+function drawingsOf(cache: AccountCache): Drawings {
+  const drawings =
+    byAccount.get(cache) ??
+    new Drawings(cache, async (formulas) => {
+      const reply = await api.call(formulaRoutes.typeset, {
+        body: { formulas },
+      });
+      return reply.drawings;
+    });
+  byAccount.set(cache, drawings);
+  return drawings;
+}
+
+/** Loads these formulas' drawings, and renders again as they arrive. */
+export function useDrawings(formulas: Formula[]): Pick<Drawings, "get"> {
+  const drawings = drawingsOf(useCache());
+  const waiting = useSyncExternalStore(
+    drawings.subscribe,
+    () => formulas.filter((each) => drawings.get(each) === undefined).length,
+  );
+  useEffect(() => {
+    if (waiting === 0) return;
+    const load = (): void => void drawings.load(formulas);
+    load();
+    return onConnectionChange(load);
+  }, [drawings, formulas, waiting]);
+  return drawings;
+}

@@ -1,0 +1,1 @@
+export { typeset as default } from "@/server/formulas/typeset";
