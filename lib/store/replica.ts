@@ -6,7 +6,6 @@ import { checkFormat } from "@/lib/store/format";
 import { takeTurns } from "@/lib/store/in-turn";
 import type { KeyValueStorage } from "@/lib/store/key-value";
 import { parseKey, recordKey, RECORDS } from "@/lib/store/keys";
-import { saveError } from "@/lib/store/save-error";
 import { type Records, Views } from "@/lib/store/views";
 import { AppError } from "@/shared/api/error";
 import { recordIdSchema } from "@/shared/sync/envelope";
@@ -53,8 +52,9 @@ export class Replica {
     let drafts;
     try {
       drafts = writes.map((write) => this.draftOf(write));
-    } catch (error) {
-      this.saving.setState({ error: saveError(error) });
+    } catch (cause) {
+      const error = new AppError(0, "save_invalid", String(cause), { cause });
+      this.saving.setState({ error });
       return this.inTurn(() => Promise.reject(error));
     }
     for (const [key, draft] of drafts) this.drafts.set(key, draft);
@@ -67,7 +67,7 @@ export class Replica {
     return this.whenOpen(async () => {
       const drafts = new Map(this.drafts);
       const keys = new Set([...this.entries.unsavedKeys(), ...drafts.keys()]);
-      if (keys.size === 0) return;
+      if (keys.size === 0) return this.saving.setState({ error: null });
       const { revised, error = null } = await this.entries.revise(
         [...keys],
         (entry, key) => {

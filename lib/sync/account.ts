@@ -10,12 +10,7 @@ import { RecordStore } from "@/lib/store/record-store";
 import { Replica } from "@/lib/store/replica";
 import type { Views } from "@/lib/store/views";
 import { discardRefused, retryRefused } from "@/lib/sync/requeue";
-import {
-  FILE_KIND,
-  type Refusal,
-  type SyncStatus,
-  watchStatus,
-} from "@/lib/sync/status";
+import { type Refusal, type SyncStatus, watchStatus } from "@/lib/sync/status";
 import { SyncEngine } from "@/lib/sync/sync-engine";
 import type { SyncTransport } from "@/lib/sync/transport";
 
@@ -77,7 +72,7 @@ export class Account {
 
   /** A record goes back to the server's version. A file stays on this device only. */
   async giveUp({ kind, id }: Refusal): Promise<void> {
-    if (kind === FILE_KIND) await this.uploads.drop(id);
+    if (kind === "file") await this.uploads.drop(id);
     else await discardRefused(this.replica, recordKey(kind, id));
     await this.sync.run();
   }

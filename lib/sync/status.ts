@@ -3,12 +3,10 @@ import type { UploadQueue } from "@/lib/files/upload-queue";
 import { parseKey } from "@/lib/store/keys";
 import type { Replica } from "@/lib/store/replica";
 import type { SyncEngine } from "@/lib/sync/sync-engine";
-
-export const FILE_KIND = "file";
+import type { Kind } from "@/shared/sync/kinds";
 
 export interface Refusal {
-  /** A record's kind, or `FILE_KIND`. */
-  kind: string;
+  kind: Kind | "file";
   id: string;
   code: string;
 }
@@ -51,9 +49,11 @@ export function watchStatus(
     const records = replica.outbox.getState();
     const files = uploads.outbox.getState();
     const refused = [
-      ...records.refused.map(({ key, code }) => ({ ...parseKey(key), code })),
+      ...records.refused.map(
+        ({ key, code }) => ({ ...parseKey(key), code }) as Refusal,
+      ),
       ...files.refused.map(({ key, code }) => ({
-        kind: FILE_KIND,
+        kind: "file" as const,
         id: key,
         code,
       })),
