@@ -35,3 +35,20 @@ export function countBy<Key>(
   }
   return counts;
 }
+
+export function addSummaries(parts: readonly MistakeSummary[]): MistakeSummary {
+  const total = (field: keyof MistakeSummary): Record<string, number> => {
+    const counts = new Map<string, number>();
+    for (const [key, count] of parts.flatMap((part) =>
+      Object.entries(part[field]),
+    )) {
+      counts.set(key, (counts.get(key) ?? 0) + count);
+    }
+    return Object.fromEntries(counts);
+  };
+  return {
+    dueByDay: total("dueByDay"),
+    solvedByDay: total("solvedByDay"),
+    openByTopic: total("openByTopic"),
+  };
+}
