@@ -1,4 +1,5 @@
 import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import type { Kind } from "@/shared/sync/kinds";
 
 // A record's key ends in a slash, so that a kind, a group and one record are each a prefix.
 export const RECORDS = "r/";
@@ -13,9 +14,9 @@ export function scopePrefix(kind: string, group?: string): string {
   return `${RECORDS}${kind}/${start}`;
 }
 
-export function parseKey(key: string): { kind: string; id: string } {
+export function parseKey(key: string): { kind: Kind; id: string } {
   const [, kind = "", id = ""] = key.split("/");
-  return { kind, id };
+  return { kind: kind as Kind, id };
 }
 
 /** The prefixes of the kind and the groups that hold a key, widest first. */

@@ -1,4 +1,4 @@
-import { recordKey, scopePrefix } from "@/lib/store/keys";
+import { parseKey, recordKey, scopePrefix } from "@/lib/store/keys";
 import type { Replica } from "@/lib/store/replica";
 import type { Kind, NewFields, Stored } from "@/shared/sync/kinds";
 
@@ -42,5 +42,10 @@ export class RecordStore {
   /** Saves all of the writes in one transaction. If one is invalid, none is made. */
   write(writes: readonly Write[]): Promise<void> {
     return this.replica.write(writes);
+  }
+
+  /** Reports every change, wherever it was made, and loads nothing. Returns a function that stops it. */
+  watch(listener: (changed: { kind: Kind; id: string }[]) => void): () => void {
+    return this.replica.views.watch((keys) => listener(keys.map(parseKey)));
   }
 }

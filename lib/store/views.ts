@@ -18,6 +18,7 @@ const IDLE_VIEWS = 40;
 export class Views {
   private readonly views = new Map<string, View>();
   private readonly idle = new Set<string>();
+  private readonly watchers = new Set<(keys: string[]) => void>();
 
   /** `read` hands over its records at a moment when no change can slip in between. */
   constructor(
@@ -54,8 +55,14 @@ export class Views {
     return snapshot!;
   }
 
+  watch(watcher: (keys: string[]) => void): () => void {
+    this.watchers.add(watcher);
+    return () => this.watchers.delete(watcher);
+  }
+
   /** A null record is one that was deleted. */
   show(changes: [key: string, record: object | null][]): void {
+    if (changes.length === 0) return;
     const changed = new Set<View>();
     for (const [key, record] of changes) {
       for (const prefix of [...scopesAround(key), key]) {
@@ -68,6 +75,8 @@ export class Views {
       }
     }
     changed.forEach(notify);
+    const keys = changes.map(([key]) => key);
+    for (const watcher of [...this.watchers]) watcher(keys);
   }
 
   private viewOf(prefix: string): View {

@@ -49,9 +49,7 @@ export function watchStatus(
     const records = replica.outbox.getState();
     const files = uploads.outbox.getState();
     const refused = [
-      ...records.refused.map(
-        ({ key, code }) => ({ ...parseKey(key), code }) as Refusal,
-      ),
+      ...records.refused.map(({ key, code }) => ({ ...parseKey(key), code })),
       ...files.refused.map(({ key, code }) => ({
         kind: "file" as const,
         id: key,
