@@ -12,6 +12,8 @@ export interface Context {
   env: Environment;
   /** Where users reach this server, without a final slash. Known once it listens. */
   publicUrl(): string;
+  /** Where this machine reaches it. */
+  localUrl(): string;
 }
 
 export interface Feature {

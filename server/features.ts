@@ -1,5 +1,7 @@
 import { authFeature } from "@/server/auth/handlers";
+import { passwordResetFeature } from "@/server/auth/reset-handlers";
 import { billingFeature } from "@/server/billing/handlers";
+import { webMembershipFeature } from "@/server/billing/web-handlers";
 import type { FeatureFactory } from "@/server/feature";
 import { filesFeature } from "@/server/files/handlers";
 import { formulasFeature } from "@/server/formulas/handlers";
@@ -13,7 +15,9 @@ import { syncFeature } from "@/server/sync/handlers";
 
 export const productFeatures: FeatureFactory[] = [
   authFeature,
+  passwordResetFeature,
   billingFeature,
+  webMembershipFeature,
   filesFeature,
   formulasFeature,
   inkFeature,

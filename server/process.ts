@@ -1,4 +1,5 @@
 import { SetupError } from "@/server/setup-error";
+import { AppError } from "@/shared/api/error";
 
 /** Stops cleanly on Ctrl-C or a service manager's signal, however many of them arrive. */
 export function stopOnSignal(stop: () => Promise<void>): void {
@@ -11,6 +12,10 @@ export function stopOnSignal(stop: () => Promise<void>): void {
 }
 
 export function exitWithError(error: unknown): never {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(
+    error instanceof SetupError || error instanceof AppError
+      ? error.message
+      : error,
+  );
   process.exit(1);
 }

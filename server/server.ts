@@ -1,28 +1,23 @@
-import { once } from "node:events";
-import { createServer, type Server } from "node:http";
-import { isIPv6, type AddressInfo } from "node:net";
+import { createServer } from "node:http";
 import type { DestinationStream } from "pino";
 import type { OpenDatabase } from "@/server/database/database";
 import { openDatabase } from "@/server/database/open";
 import type { Context, Feature, FeatureFactory } from "@/server/feature";
 import { productFeatures } from "@/server/features";
 import { healthFeature } from "@/server/health/handlers";
-import { createApp } from "@/server/http/app";
+import { createApp, type AppOptions } from "@/server/http/app";
+import { drain, listen } from "@/server/http/listen";
 import { dropClosedWindows } from "@/server/limits/rate";
 import { createLog } from "@/server/log";
 import {
   readSettings,
   settingsSchema,
   type Environment,
-  type Settings,
 } from "@/server/settings";
-import { SetupError } from "@/server/setup-error";
 import type { Route } from "@/shared/api/route";
 
-export interface ServerOptions {
+export interface ServerOptions extends AppOptions {
   env: Environment;
-  /** The web export to serve beside the API. */
-  webRoot?: string;
   /** Used instead of the database that the settings name. */
   database?: OpenDatabase;
   extraFeatures?: FeatureFactory[];
@@ -38,56 +33,18 @@ export interface RunningServer {
 }
 
 const sweepEveryMs = 5 * 60_000;
-const drainMs = 5_000;
-
-function urlOf(http: Server): string {
-  const { address, port } = http.address() as AddressInfo;
-  const host = ["0.0.0.0", "::"].includes(address) ? "127.0.0.1" : address;
-  return `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-}
-
-async function listen(http: Server, { HOST, PORT }: Settings): Promise<string> {
-  await once(http.listen(PORT, HOST), "listening").catch((error: Error) => {
-    throw new SetupError(
-      `Cannot listen on HOST ${HOST}, PORT ${PORT}: ${error.message}`,
-    );
-  });
-  return urlOf(http);
-}
-
-/** Takes no new connections, and gives running requests a moment to finish. */
-async function drain(http: Server): Promise<void> {
-  const closeIdle = setInterval(() => http.closeIdleConnections(), 20);
-  const deadline = setTimeout(() => http.closeAllConnections(), drainMs);
-  await new Promise((resolve) => http.close(resolve));
-  clearInterval(closeIdle);
-  clearTimeout(deadline);
-}
-
-async function sweep(
-  { db, log }: Context,
-  features: Feature[],
-  now: Date,
-): Promise<void> {
-  const results = await Promise.allSettled([
-    dropClosedWindows(db, now),
-    ...features.map((feature) => feature.sweep?.(now)),
-  ]);
-  for (const result of results) {
-    if (result.status === "rejected")
-      log.warn({ err: result.reason }, "housekeeping failed");
-  }
-}
+/** Longer than a proxy's own idle limit, so it never reuses a connection that we are closing. */
+const keepAliveTimeout = 75_000;
 
 export async function startServer(
   options: ServerOptions,
 ): Promise<RunningServer> {
-  const { env, webRoot, extraFeatures = [] } = options;
+  const { env, extraFeatures = [] } = options;
   const settings = readSettings(settingsSchema, env);
   const log = createLog(settings.LOG_LEVEL, options.logTo);
-  const { db, close } = options.database ?? (await openDatabase(settings, log));
-  // Longer than a proxy's own idle limit, so it never reuses a connection that we are closing.
-  const http = createServer({ keepAliveTimeout: 75_000 });
+  const { db, tidy, close } =
+    options.database ?? (await openDatabase(settings, log));
+  const http = createServer({ keepAliveTimeout });
   const features: Feature[] = [];
   let url = "";
   const context: Context = {
@@ -96,11 +53,20 @@ export async function startServer(
     settings,
     env,
     publicUrl: () => settings.PUBLIC_URL ?? url,
+    localUrl: () => url,
   };
-  const sweeper = setInterval(
-    () => sweep(context, features, new Date()),
-    sweepEveryMs,
-  );
+  const sweeper = setInterval(() => sweep(new Date()), sweepEveryMs);
+
+  async function sweep(now: Date): Promise<void> {
+    const chores = [
+      () => dropClosedWindows(db, now),
+      ...features.map((feature) => () => feature.sweep?.(now)),
+      tidy,
+    ];
+    for (const chore of chores) {
+      await chore?.()?.catch((err) => log.warn({ err }, "housekeeping failed"));
+    }
+  }
 
   async function stop(): Promise<void> {
     clearInterval(sweeper);
@@ -115,14 +81,14 @@ export async function startServer(
       features.push(create(context));
     features.push(healthFeature(context, features));
     const handlers = features.flatMap((feature) => feature.handlers);
-    http.on("request", createApp(context, handlers, webRoot));
-    url = await listen(http, settings);
+    http.on("request", createApp(context, handlers, options));
+    url = await listen(http, settings.HOST, settings.PORT);
     for (const feature of features) await feature.start?.();
     return {
       url,
       context,
       routes: handlers.map(({ route }) => route),
-      sweep: (now) => sweep(context, features, now),
+      sweep,
       stop,
     };
   } catch (error) {

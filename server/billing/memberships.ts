@@ -1,4 +1,4 @@
-import { and, desc, eq, lte } from "drizzle-orm";
+import { desc, eq, lte } from "drizzle-orm";
 import { memberships } from "@/drizzle/schema/billing";
 import type { Database } from "@/server/database/database";
 import { AppError } from "@/shared/api/error";
@@ -37,7 +37,7 @@ export async function requirePremium(
     throw new AppError(403, "premium_required", "This needs Premium.");
 }
 
-/** A purchase stays with its first account, and a replayed statement cannot undo a later one. */
+/** A purchase has one row, so it serves one account. A replayed statement cannot undo a later one. */
 export async function recordMembership(
   db: Database,
   membership: Membership,
@@ -48,10 +48,7 @@ export async function recordMembership(
     .values(membership)
     .onConflictDoUpdate({
       target: [memberships.seller, memberships.purchaseId],
-      set: { expiresAt, statedAt, recheckAt },
-      setWhere: and(
-        eq(memberships.userId, userId),
-        lte(memberships.statedAt, statedAt),
-      ),
+      set: { userId, expiresAt, statedAt, recheckAt },
+      setWhere: lte(memberships.statedAt, statedAt),
     });
 }

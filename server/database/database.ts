@@ -12,5 +12,7 @@ export type Database = PgDatabase<RowsResult>;
 
 export interface OpenDatabase {
   db: Database;
+  /** Upkeep for an engine that does not do its own. */
+  tidy?(): Promise<void>;
   close(): Promise<void>;
 }

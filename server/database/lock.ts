@@ -1,4 +1,4 @@
-import { open } from "node:fs/promises";
+import { mkdir, open } from "node:fs/promises";
 import { join } from "node:path";
 import { tryLock } from "fs-native-extensions";
 import { SetupError } from "@/server/setup-error";
@@ -12,7 +12,11 @@ export class DataDirInUse extends SetupError {}
 export async function lockDataDir(
   dataDir: string,
 ): Promise<() => Promise<void>> {
-  const file = await open(join(dataDir, "database.lock"), "a+");
+  const file = await mkdir(dataDir, { recursive: true, mode: 0o700 })
+    .then(() => open(join(dataDir, "database.lock"), "a+"))
+    .catch((error: Error) => {
+      throw new SetupError(`Cannot write to DATA_DIR: ${error.message}`);
+    });
   if (tryLock(file.fd)) return () => file.close();
   await file.close();
   throw new DataDirInUse(

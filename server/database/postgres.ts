@@ -4,6 +4,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 import { migrationsFolder } from "@/drizzle/migrations-folder";
 import type { OpenDatabase } from "@/server/database/database";
+import { refuseNewerFormat } from "@/server/database/format";
 import { SetupError } from "@/server/setup-error";
 
 const connectionTimeoutMillis = 8_000;
@@ -20,7 +21,9 @@ async function migrateAlone(connectionString: string): Promise<void> {
     await client.query(
       "select pg_advisory_lock(hashtext('sorudas migrations'))",
     );
-    await migrate(drizzle(client), { migrationsFolder });
+    const db = drizzle(client);
+    await migrate(db, { migrationsFolder });
+    await refuseNewerFormat(db);
   } finally {
     await client.end();
   }

@@ -42,6 +42,8 @@ export function sendErrors(log: Logger): ErrorRequestHandler {
     const { status, code, message } = explain(err);
     if (code === "internal")
       log.error({ err, route: req.route?.path }, "request failed");
+    else if (status >= 500 && (err as Error).cause)
+      log.warn({ err, route: req.route?.path }, "a service failed");
     if (res.headersSent) {
       res.destroy();
       return;

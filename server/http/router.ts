@@ -38,6 +38,7 @@ function serve(
   );
 
   return async (req, res) => {
+    res.setHeader("Cache-Control", "no-store");
     // The body is read last, so a caller who is turned away costs no memory.
     const user = await admit(db, route.access, req);
     if (limits.rate) {

@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import dayjs from "dayjs";
+import { Webhook } from "standardwebhooks";
+import type { MembershipEvent } from "@/server/billing/web-membership";
+import type { WebhookAddress } from "@/server/billing/webhook-address";
+import { AppError } from "@/shared/api/error";
+import { billingRoutes, type Entitlement } from "@/shared/billing/routes";
+
+/** An account has one granted membership, so a new grant replaces the last. */
+export function grantEvent(
+  email: string,
+  days: number,
+  now: Date,
+): MembershipEvent {
+  return {
+    type: "membership.updated",
+    timestamp: now.toISOString(),
+    data: {
+      id: `grant:${email}`,
+      email,
+      expiresAt: dayjs(now).add(days, "day").toISOString(),
+    },
+  };
+}
+
+/** Grants a membership through a running server's webhook. */
+export async function grantMembership(
+  { url, secret }: WebhookAddress,
+  email: string,
+  days: number,
+): Promise<Entitlement> {
+  const now = new Date();
+  const id = randomUUID();
+  const body = JSON.stringify(grantEvent(email, days, now));
+  const response = await fetch(url + billingRoutes.webMembership.path, {
+    method: "POST",
+    headers: {
+      "content-type": "application/json",
+      "webhook-id": id,
+      "webhook-timestamp": String(dayjs(now).unix()),
+      "webhook-signature": new Webhook(secret).sign(id, now, body),
+    },
+    body,
+    signal: AbortSignal.timeout(10_000),
+  });
+  const reply = await response.json();
+  if (response.ok) return reply;
+  throw new AppError(response.status, reply.error.code, reply.error.message);
+}
