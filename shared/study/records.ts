@@ -52,11 +52,7 @@ export type Plan = z.infer<typeof planSchema>;
 export const taskKindSchema = z.enum(["study", "practice", "review"]);
 export type TaskKind = z.infer<typeof taskKindSchema>;
 
-/**
- * Without a topic, `practice` is a mock exam, and `review` goes over that mock
- * or, without `mockOf`, the due mistakes. `done` and `doneAt` are derived from
- * the study log with the same id.
- */
+/** `done` and `doneAt` are derived from the study log with the same id. */
 export const taskSchema = z.object({
   planId: z.string().max(200),
   date: daySchema,
@@ -65,10 +61,10 @@ export const taskSchema = z.object({
   minutes: z.int().min(1).max(MAX_DAILY_MINUTES),
   /** Its place in its day. */
   position: z.int().min(0).max(1000).default(0),
-  /** The paper, section or part that a mock exam covers. */
-  mockOf: syllabusId.optional(),
-  /** The last task that the plan has for its topic. */
-  closesTopic: z.boolean().optional(),
+  /** What a task with no topic is about: a mock exam's paper or section, or a subject. */
+  covers: syllabusId.optional(),
+  /** The last task of its kind that the plan has for its topic. */
+  endsStep: z.boolean().optional(),
 });
 export type Task = z.infer<typeof taskSchema>;
 

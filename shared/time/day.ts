@@ -10,18 +10,20 @@ export function localDay(instant: number | string | Date | dayjs.Dayjs): Day {
   return dayjs(instant).format("YYYY-MM-DD");
 }
 
+// `Date.parse` reads a bare date as UTC, where no clock change makes a day shorter.
+const DAY_MS = 86_400_000;
+
 export function addDays(day: Day, count: number): Day {
-  return localDay(dayjs(day).add(count, "day"));
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  // Rounded, since a day whose midnight a clock change skips starts at 01:00.
-  return Math.round(dayjs(to).diff(from, "day", true));
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** 0 is Monday and 6 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return (dayjs(day).day() + 6) % 7;
+  return (new Date(day).getUTCDay() + 6) % 7;
 }
 
 export function weekStartOf(day: Day): Day {

@@ -1,0 +1,101 @@
+import { addDays } from "@/shared/time/day";
+import { fitBlock, LONGEST_BLOCK, SHORTEST_BLOCK, tidyMinutes } from "./blocks";
+import { type Lesson, stepMinutes } from "./course";
+import type { DaySheet } from "./day-sheet";
+import { emphasisOn } from "./student";
+import { type SubjectQueue, subjectsByTurn } from "./subject-queues";
+
+/** The minutes from which a day takes a second subject, a third, and so on. */
+const ANOTHER_SUBJECT_FROM = [60, 120, 200, 300, 480];
+const MIXED_DAY_MINUTES = 90;
+const LONGEST_STUB = 30;
+const PULL_LASTS_DAYS = 7;
+
+/** Shares the rest of the day among the subjects whose turn it is. */
+export function addLessons(sheet: DaySheet): void {
+  if (sheet.isFull) return;
+  const queues = subjectsByTurn(sheet);
+  const count = subjectCount(sheet);
+  const weights = queues
+    .slice(0, count)
+    .map(({ subject }) => emphasisOn(sheet.student, subject.id));
+  weights.forEach((weight, turn) => {
+    const later = weights.slice(turn + 1);
+    const share =
+      (sheet.room * weight) /
+      later.reduce((total, other) => total + other, weight);
+    const most = sheet.room - later.length * SHORTEST_BLOCK;
+    const minutes =
+      later.length > 0 ? Math.min(tidyMinutes(share), most) : most;
+    addSitting(sheet, queues[turn]!, minutes);
+  });
+  // Subjects that ran out of topics leave their time to the others.
+  for (const queue of [...queues.slice(count), ...queues])
+    addSitting(sheet, queue, sheet.room);
+}
+
+/** Topics that the student pulled ahead get a block on the first day with room. */
+export function addPulledTopics(sheet: DaySheet): void {
+  const { unfinished, pulledOn, ledger } = sheet.student;
+  const since = addDays(sheet.day, -PULL_LASTS_DAYS);
+  const waiting = unfinished.filter(({ topicId }) => {
+    const day = pulledOn.get(topicId);
+    return (
+      day !== undefined &&
+      day > since &&
+      day > (ledger.historyOf(topicId)?.lastDay ?? "")
+    );
+  });
+  for (const lesson of waiting) {
+    if (sheet.isFull) return;
+    const share = tidyMinutes(sheet.budget / Math.max(2, waiting.length));
+    addBlock(
+      sheet,
+      lesson,
+      fitBlock(Math.min(share, LONGEST_BLOCK), sheet.room),
+    );
+  }
+}
+
+function subjectCount({ room, budget }: DaySheet): number {
+  const count =
+    1 + ANOTHER_SUBJECT_FROM.filter((minutes) => room >= minutes).length;
+  const fewest =
+    budget >= MIXED_DAY_MINUTES && room >= 2 * SHORTEST_BLOCK ? 2 : 1;
+  return Math.max(count, fewest);
+}
+
+function addSitting(
+  sheet: DaySheet,
+  { lessons }: SubjectQueue,
+  minutes: number,
+): void {
+  let room = minutes;
+  for (const lesson of lessons) {
+    while (
+      room >= SHORTEST_BLOCK &&
+      sheet.student.ledger.isLearning(lesson.topicId)
+    ) {
+      room -= addBlock(sheet, lesson, room);
+    }
+    if (room < SHORTEST_BLOCK) return;
+  }
+}
+
+/** Adds the topic's next block of study or practice, and gives its minutes. */
+function addBlock(sheet: DaySheet, lesson: Lesson, room: number): number {
+  const { ledger } = sheet.student;
+  const { topicId } = lesson;
+  const kind = ledger.nextStep(topicId) === "study" ? "study" : "practice";
+  const spent = ledger.isLearning(topicId)
+    ? (ledger.historyOf(topicId)?.minutes[kind] ?? 0)
+    : 0;
+  const whole = stepMinutes(lesson, kind, sheet.depth);
+  const left = whole - spent;
+  // A step runs a little long or short, so that it leaves no stub of itself or of the sitting.
+  const stub = Math.min(Math.max(whole / 3, SHORTEST_BLOCK), LONGEST_STUB);
+  const fillsRoom = room <= LONGEST_BLOCK && room - left < stub;
+  const minutes = fillsRoom ? room : fitBlock(Math.min(left, room), room);
+  sheet.add({ topicId, kind, minutes, endsStep: left - minutes < stub });
+  return minutes;
+}
