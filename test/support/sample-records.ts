@@ -47,3 +47,18 @@ export function sampleInk(strokes = 1, startedAt = 0): NewFields<"inkBatch"> {
     erasures: {},
   };
 }
+
+export function sampleCrop(fileId: string): NewFields<"mistakeCrop"> {
+  const box = { x: 0, y: 0, w: 1, h: 1 };
+  return {
+    pictures: [{ sheet: "page", box, aspect: 1.5, fileId }],
+    pin: null,
+    pageTitle: "Türev",
+    pageNumber: 42,
+    questionNumber: 7,
+    questionText: "",
+    mentorNote: "",
+    subjectId: null,
+    topicId: null,
+  };
+}
