@@ -1,10 +1,12 @@
 #!/usr/bin/env node
+import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
-import manifest from "@/package.json" with { type: "json" };
 import { grantCommand } from "@/server/billing/commands";
 import { mentorCommands } from "@/server/mentor/commands";
 import { exitWithError, stopOnSignal } from "@/server/process";
+
+const manifest = createRequire(import.meta.url)("#manifest");
 
 const settingsHelp = `
 Settings are environment variables. The main ones:

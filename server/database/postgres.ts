@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import type { Logger } from "pino";
 import { migrationsFolder } from "@/drizzle/migrations-folder";
-import type { OpenDatabase } from "@/server/database/database";
+import type { Database, OpenDatabase } from "@/server/database/database";
 import { refuseNewerFormat } from "@/server/database/format";
 import { SetupError } from "@/server/setup-error";
 
@@ -29,6 +29,17 @@ async function migrateAlone(connectionString: string): Promise<void> {
   }
 }
 
+/** Drizzle never gives a connection back if BEGIN fails, so database restarts would empty the pool. */
+function overPool(pool: pg.Pool): Database {
+  const db: Database = drizzle(pool);
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const connection: Database = drizzle(client);
+    return connection.transaction(work, config).finally(() => client.release());
+  };
+  return db;
+}
+
 export async function openPostgres(
   connectionString: string,
   max: number,
@@ -43,5 +54,5 @@ export async function openPostgres(
     ),
   );
   pool.on("error", () => {});
-  return { db: drizzle(pool), close: () => pool.end() };
+  return { db: overPool(pool), close: () => pool.end() };
 }

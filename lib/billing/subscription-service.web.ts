@@ -1,0 +1,1 @@
+export { webMembership as subscriptionService } from "@/lib/billing/web-membership";
