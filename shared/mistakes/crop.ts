@@ -75,6 +75,11 @@ export function areaId({ sheet, box: { x, y, w, h } }: Area): string {
   return `${sheet}~${place.join("-")}`;
 }
 
+/** Takes and gives fractions of an image. */
+export function withMargin(box: Box): Box {
+  return boxWithinPage(cornersOf(padBox(box, MARGIN)));
+}
+
 interface Sheet {
   /** Carries a box from page units onto the sheet. */
   place(box: Box): Box;
@@ -103,7 +108,7 @@ function sheetOf({ page, reading }: SourcePage, side: Side): Sheet {
 
 function frameOn(sheet: string, sheetAspect: number): Sheet["frame"] {
   return (tight) => {
-    const box = boxWithinPage(cornersOf(padBox(tight, MARGIN)));
+    const box = withMargin(tight);
     return { sheet, box, aspect: (sheetAspect * box.w) / box.h, fileId: sheet };
   };
 }

@@ -50,3 +50,13 @@ function searchText(mistake: Mistake): string {
   searchTexts.set(mistake, text);
   return text;
 }
+
+export function isNarrowed({
+  subjectId,
+  topicId,
+  cause,
+  state,
+  query,
+}: MistakeFilter): boolean {
+  return [subjectId, topicId, cause, state, query?.trim()].some(Boolean);
+}

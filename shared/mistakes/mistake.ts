@@ -1,8 +1,9 @@
 import { WHOLE } from "@/shared/mistakes/picture";
-import type {
-  MistakeAttempt,
-  MistakeCrop,
-  MistakeItem,
+import {
+  EMPTY_CROP,
+  type MistakeAttempt,
+  type MistakeCrop,
+  type MistakeItem,
 } from "@/shared/mistakes/records";
 import { type Schedule, scheduleOf } from "@/shared/mistakes/schedule";
 import { type Day, localDay } from "@/shared/time/day";
@@ -80,15 +81,5 @@ function newestFirst(a: Mistake, b: Mistake): number {
 
 function cropOfImage(fileId: string): MistakeCrop {
   const picture = { sheet: fileId, box: WHOLE, aspect: 4 / 3, fileId };
-  return {
-    pictures: fileId ? [picture] : [],
-    pin: null,
-    pageTitle: "",
-    pageNumber: null,
-    questionNumber: null,
-    questionText: "",
-    mentorNote: "",
-    subjectId: null,
-    topicId: null,
-  };
+  return { ...EMPTY_CROP, pictures: fileId ? [picture] : [] };
 }

@@ -66,6 +66,18 @@ export const mistakeCropSchema = z.object({
 });
 export type MistakeCrop = z.infer<typeof mistakeCropSchema>;
 
+export const EMPTY_CROP: MistakeCrop = {
+  pictures: [],
+  pin: null,
+  pageTitle: "",
+  pageNumber: null,
+  questionNumber: null,
+  questionText: "",
+  mentorNote: "",
+  subjectId: null,
+  topicId: null,
+};
+
 /** One try at an item. The item's schedule is derived from its attempts. */
 export const mistakeAttemptSchema = z.object({
   itemId: id,

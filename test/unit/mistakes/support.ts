@@ -1,5 +1,6 @@
 import { type Mistake, toMistake } from "@/shared/mistakes/mistake";
 import {
+  EMPTY_CROP,
   type MistakeAttempt,
   type MistakeCrop,
   type MistakeItem,
@@ -14,19 +15,7 @@ export function itemOf(id: string, fields: Partial<MistakeItem> = {}) {
 }
 
 export function cropOf(id: string, fields: Partial<MistakeCrop> = {}) {
-  return {
-    id,
-    pictures: [],
-    pin: null,
-    pageTitle: "",
-    pageNumber: null,
-    questionNumber: null,
-    questionText: "",
-    mentorNote: "",
-    subjectId: null,
-    topicId: null,
-    ...fields,
-  };
+  return { id, ...EMPTY_CROP, ...fields };
 }
 
 export function attemptOf(
