@@ -15,6 +15,9 @@ const textFonts = {
   "Inter-Bold": "inter/700Bold/Inter_700Bold",
   "Inter-ExtraBold": "inter/800ExtraBold/Inter_800ExtraBold",
   "JetBrainsMono-Medium": "jetbrains-mono/500Medium/JetBrainsMono_500Medium",
+  "Nunito-Medium": "nunito/500Medium/Nunito_500Medium",
+  "Lora-Regular": "lora/400Regular/Lora_400Regular",
+  "Caveat-Medium": "caveat/500Medium/Caveat_500Medium",
 };
 
 for (const [name, source] of Object.entries(textFonts)) {

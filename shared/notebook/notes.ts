@@ -16,6 +16,12 @@ export interface NoteText {
   questionNumber: number | null;
 }
 
+export interface NoteSheet {
+  page: { id: string; height: number };
+  questions: readonly PageQuestion[];
+  notes: readonly MentorNote[];
+}
+
 export function isNoteAbout(
   { questionRegion }: MentorNote,
   region: Box,
@@ -70,27 +76,39 @@ function freeSpot(
   return spot;
 }
 
-/** Pins each text beside its question. A text that the page already has is left out. */
+/** Pins each text beside its question, on whichever page has it. A text that is there already is left out. */
 export function placeNotes(
-  page: { id: string; height: number },
-  questions: readonly PageQuestion[],
-  existing: readonly MentorNote[],
+  sheets: readonly NoteSheet[],
   texts: readonly NoteText[],
 ): MentorNote[] {
-  const targets = questionsFor(texts, questions);
+  const targets = questionsFor(
+    texts,
+    sheets.flatMap(({ questions }) => questions),
+  );
   const placed: MentorNote[] = [];
   texts.forEach((note, index) => {
+    const question = targets[index];
+    const sheet =
+      sheets.find(
+        ({ questions }) => question && questions.includes(question),
+      ) ?? sheets[0];
     const text = note.text.slice(0, MAX_NOTE_LENGTH);
-    if (existing.some((other) => other.text === text)) return;
-    const region = targets[index]?.region ?? null;
+    if (!sheet || sheet.notes.some((other) => other.text === text)) return;
+
+    const { id: pageId, height } = sheet.page;
+    const region = question?.region ?? null;
     const wanted = region
       ? { x: region.x + region.w - 0.7 * CLOSED_NOTE, y: region.y }
       : LOOSE_CORNER;
+    const taken = [
+      ...sheet.notes,
+      ...placed.filter((other) => other.pageId === pageId),
+    ];
     placed.push({
-      pageId: page.id,
+      pageId,
       questionRegion: region,
       text,
-      ...freeSpot(wanted, [...existing, ...placed], page.height),
+      ...freeSpot(wanted, taken, height),
       collapsed: texts.length > 1,
     });
   });

@@ -69,6 +69,15 @@ export function idsOf({ id, twinIds }: PageQuestion): string[] {
   return [id, ...twinIds];
 }
 
+export function questionWithId<Question extends PageQuestion>(
+  questions: readonly Question[],
+  id: string | null,
+): Question | undefined {
+  return questions.find(
+    (question) => id !== null && idsOf(question).includes(id),
+  );
+}
+
 function unmarked(id: string, box: Box): PageQuestion {
   return {
     id,

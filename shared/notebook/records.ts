@@ -11,7 +11,7 @@ export const MAX_TEXT_LENGTH = 5000;
 export const MAX_NOTE_LENGTH = 40_000;
 
 const id = z.string().min(1).max(200);
-const coordinate = z.number().min(-100_000).max(100_000);
+export const coordinateSchema = z.number().min(-100_000).max(100_000);
 
 export const notebookPageSchema = z.object({
   /** Empty until the student, or the page's printed heading, names it. */
@@ -26,6 +26,27 @@ export const notebookPageSchema = z.object({
   awaitsReading: z.boolean(),
 });
 export type NotebookPage = z.infer<typeof notebookPageSchema>;
+
+export function newPage(
+  now: Date,
+  fields: Partial<NotebookPage> = {},
+): NotebookPage {
+  return {
+    title: "",
+    createdAt: now.toISOString(),
+    height: BLANK_PAGE_HEIGHT,
+    imageFileId: null,
+    pdf: null,
+    awaitsReading: !!fields.imageFileId,
+    ...fields,
+  };
+}
+
+/** The pages of one PDF stay in their own order. */
+export function newestFirst(a: NotebookPage, b: NotebookPage): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? 1 : -1;
+  return (a.pdf?.page ?? 0) - (b.pdf?.page ?? 0);
+}
 
 export const inkColorSchema = z.enum(["black", "blue", "red"]);
 export type InkColor = z.infer<typeof inkColorSchema>;
@@ -54,7 +75,7 @@ export type InkBatch = z.infer<typeof inkBatchSchema>;
 /** What the student did to one question: pinned, drew, resized, marked or removed it. */
 export const questionMarkSchema = z.object({
   /** A tap that had no box under it. It takes the box that is found there. */
-  pin: z.object({ x: coordinate, y: coordinate }).nullable(),
+  pin: z.object({ x: coordinateSchema, y: coordinateSchema }).nullable(),
   /** The student's own box, which beats a found one. */
   box: boxSchema.nullable(),
   state: z.enum(["plain", "wrong", "removed"]),
@@ -66,8 +87,8 @@ export const mentorNoteSchema = z.object({
   /** The question that the note is about; null for a note on the page as a whole. */
   questionRegion: boxSchema.nullable(),
   text: z.string().max(MAX_NOTE_LENGTH),
-  x: coordinate,
-  y: coordinate,
+  x: coordinateSchema,
+  y: coordinateSchema,
   collapsed: z.boolean(),
 });
 export type MentorNote = z.infer<typeof mentorNoteSchema>;
@@ -79,8 +100,8 @@ export const textBoxSchema = z.object({
   text: z.string().min(1).max(MAX_TEXT_LENGTH),
   font: textFontSchema,
   fontSize: z.number().positive().max(500),
-  x: coordinate,
-  y: coordinate,
+  x: coordinateSchema,
+  y: coordinateSchema,
 });
 export type TextBox = z.infer<typeof textBoxSchema>;
 

@@ -6,6 +6,7 @@ import {
   type PackedStroke,
 } from "@/shared/notebook/records";
 
+export const PEN_WIDTH = 5;
 const STEPS_PER_UNIT = 10;
 
 export interface Line {

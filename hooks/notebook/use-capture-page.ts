@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useMediaPicker } from "@/hooks/media/use-media-picker";
+import { useNotebook } from "@/hooks/notebook/use-notebook";
+import { showError } from "@/lib/feedback/toast";
+import { isOnline } from "@/lib/network/connection";
+import {
+  createPage,
+  createPhotoPage,
+  importPdf,
+} from "@/lib/notebook/create-pages";
+import { AppError } from "@/shared/api/error";
+
+export type PageSource = "blank" | "camera" | "gallery" | "pdf";
+
+interface NewPage {
+  /** Call it straight from a press: browsers open a picker only then. */
+  open(source: PageSource): void;
+  /** The source whose file is being shrunk or imported. */
+  busyWith: PageSource | null;
+}
+
+/** Makes a page and opens it. On the Page screen it takes the current page's place. */
+export function useNewPage(): NewPage {
+  const notebook = useNotebook();
+  const navigation = useNavigation();
+  const media = useMediaPicker();
+  const [lastSource, setLastSource] = useState<PageSource | null>(null);
+  const [isImporting, setImporting] = useState(false);
+
+  async function create(source: PageSource): Promise<string | undefined> {
+    if (source === "blank") return createPage(notebook.store);
+    if (source === "pdf" && !isOnline())
+      throw new AppError(0, "offline", "The backend renders a PDF's pages");
+    const picked = await media.pick(source);
+    if (!picked) return undefined;
+    setImporting(true);
+    if (picked.kind === "image") return createPhotoPage(notebook, picked);
+    const [firstPageId] = await importPdf(notebook, picked);
+    return firstPageId;
+  }
+
+  return {
+    open(source) {
+      setLastSource(source);
+      create(source)
+        .then((pageId) => pageId && navigation.navigate("Page", { pageId }))
+        .catch(showError)
+        .finally(() => setImporting(false));
+    },
+    busyWith: media.isPreparing || isImporting ? lastSource : null,
+  };
+}
+
+/** From the shutter straight to the page, in "Mark wrong" mode. */
+export function useCapturePage(): () => void {
+  const { open } = useNewPage();
+  return () => open("camera");
+}

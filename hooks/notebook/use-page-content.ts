@@ -1,0 +1,30 @@
+import { useMemo } from "react";
+import { useRecord, useRecords } from "@/hooks/sync/use-records";
+import type { PageContent } from "@/lib/notebook/page-content";
+import { inkLayers } from "@/shared/notebook/ink";
+import { readingId } from "@/shared/notebook/records";
+
+/** Undefined while loading, and null if there is no such page. */
+export function usePageContent(pageId: string): PageContent | null | undefined {
+  const page = useRecord("notebookPage", pageId);
+  const reading = useRecord("pageReading", readingId(pageId));
+  const batches = useRecords("inkBatch", pageId);
+  const textBoxes = useRecords("textBox", pageId);
+  const marks = useRecords("questionMark", pageId);
+  const notes = useRecords("mentorNote", pageId);
+  const items = useRecords("mistakeItem", pageId);
+  const layers = useMemo(() => batches && inkLayers(batches), [batches]);
+
+  if (!page) return page;
+  if (
+    reading === undefined ||
+    !batches ||
+    !layers ||
+    !textBoxes ||
+    !marks ||
+    !notes ||
+    !items
+  )
+    return undefined;
+  return { page, reading, batches, layers, textBoxes, marks, notes, items };
+}

@@ -1,0 +1,97 @@
+import { type Box, boxContains, type Point } from "@/shared/geometry/box";
+import {
+  boxAround,
+  cornersOf,
+  distance,
+  leastBy,
+} from "@/shared/notebook/geometry";
+import { cutToPage } from "@/shared/notebook/page-space";
+import { nearestTo, type PageQuestion } from "@/shared/notebook/questions";
+import { PAGE_WIDTH } from "@/shared/notebook/records";
+import {
+  type Drag,
+  isBeyondTap,
+  type Outcome,
+  type Scene,
+} from "@/shared/notebook/tools/tool";
+
+const THUMB_PIXELS = 24;
+const SMALLEST_BOX_PIXELS = 14;
+
+function tapAt({ questions, pixel, height }: Scene, at: Point): Outcome | null {
+  const question =
+    questions.find(
+      ({ box, pin }) =>
+        !box && pin && distance(pin, at) <= THUMB_PIXELS * pixel,
+    ) ??
+    nearestTo(
+      at,
+      questions.filter(({ box }) => box),
+    );
+  if (question) return { type: "toggle", question };
+  return boxContains({ x: 0, y: 0, w: PAGE_WIDTH, h: height }, at)
+    ? { type: "pin", at }
+    : null;
+}
+
+interface Grip {
+  question: PageQuestion | null;
+  corner: Point;
+  opposite: Point;
+}
+
+/** A corner of the active box, or else the first corner of a new one. */
+function gripAt({ activeQuestion, pixel }: Scene, at: Point): Grip {
+  const corners = activeQuestion ? cornersOf(activeQuestion.region) : [];
+  const corner = leastBy(corners, (point) => distance(point, at));
+  const opposite =
+    corner && leastBy(corners, (point) => -distance(point, corner));
+  return activeQuestion &&
+    corner &&
+    opposite &&
+    distance(corner, at) <= THUMB_PIXELS * pixel
+    ? { question: activeQuestion, corner, opposite }
+    : { question: null, corner: at, opposite: at };
+}
+
+/** A tap marks a question or drops a pin; a drag resizes the active box or draws a new one. */
+export function pressMark(scene: Scene, at: Point): Drag {
+  const { question, corner, opposite } = gripAt(scene, at);
+  let dragged: Point | null = null;
+
+  const drawn = (): {
+    type: "box";
+    box: Box;
+    question: PageQuestion | null;
+  } | null => {
+    if (!dragged) return null;
+    const moved = {
+      x: corner.x + dragged.x - at.x,
+      y: corner.y + dragged.y - at.y,
+    };
+    return {
+      type: "box",
+      question,
+      box: cutToPage(boxAround([moved, opposite]), scene.height),
+    };
+  };
+  return {
+    move(to) {
+      if (dragged || isBeyondTap(at, to, scene.pixel)) dragged = to;
+    },
+    draft: drawn,
+    finish() {
+      const outcome = drawn();
+      if (
+        outcome &&
+        Math.min(outcome.box.w, outcome.box.h) >=
+          SMALLEST_BOX_PIXELS * scene.pixel
+      )
+        return outcome;
+      // A hurried tap slides a little.
+      return distance(at, dragged ?? at) <= THUMB_PIXELS * scene.pixel
+        ? tapAt(scene, at)
+        : null;
+    },
+  };
+}
