@@ -43,7 +43,15 @@ export function isSuggestedMockDay(profile: Profile, day: Day): boolean {
   );
 }
 
-export function hasSuggestedMock(weeksLeft: number): boolean {
+export function suggestedMocksIn(days: number): number {
+  const weeks = days / 7;
+  return (
+    Math.min(weeks, WEEKLY_MOCK_WEEKS) +
+    Math.max(0, weeks - WEEKLY_MOCK_WEEKS) / WEEKS_BETWEEN_EARLY_MOCKS
+  );
+}
+
+function hasSuggestedMock(weeksLeft: number): boolean {
   return (
     weeksLeft < WEEKLY_MOCK_WEEKS || weeksLeft % WEEKS_BETWEEN_EARLY_MOCKS === 0
   );

@@ -94,8 +94,11 @@ function addBlock(sheet: DaySheet, lesson: Lesson, room: number): number {
   const left = whole - spent;
   // A step runs a little long or short, so that it leaves no stub of itself or of the sitting.
   const stub = Math.min(Math.max(whole / 3, SHORTEST_BLOCK), LONGEST_STUB);
-  const fillsRoom = room <= LONGEST_BLOCK && room - left < stub;
-  const minutes = fillsRoom ? room : fitBlock(Math.min(left, room), room);
+  const most = Math.min(room, LONGEST_BLOCK);
+  const minutes = fitBlock(
+    room - left < stub ? most : Math.min(left, most),
+    sheet.room,
+  );
   sheet.add({ topicId, kind, minutes, endsStep: left - minutes < stub });
   return minutes;
 }

@@ -7,17 +7,14 @@ import { activityOf } from "./task";
 
 const REVIEW_SHARE = 1 / 3;
 const MOST_SECTIONS_A_DAY = 2;
+const DAYS_BETWEEN_WHOLE_PAPERS = 4;
 
 interface Mock {
   id: string;
   minutes: number;
+  questions: number;
   worth: number;
   isWholePaper: boolean;
-}
-
-/** How many questions the real exam expects in this many minutes. */
-export function questionsIn(paper: Paper, minutes: number): number {
-  return Math.round((paper.questions * minutes) / paper.durationMinutes);
 }
 
 /** A whole paper where it fits, and otherwise timed sections, each with a look at its wrong answers. */
@@ -36,7 +33,7 @@ export function addMocks(sheet: DaySheet, minutes: number): void {
       : Math.min(mock.minutes, room, beforeReview(sheet.room));
     // Only the day's first mock is worth cutting short.
     if (count > 0 && timed < mock.minutes) return;
-    addMock(sheet, mock.id, timed);
+    addMock(sheet, mock, timed);
     if (mock.isWholePaper) return;
     allowance -= timed;
   }
@@ -50,8 +47,10 @@ function beforeReview(room: number): number {
   );
 }
 
-function addMock(sheet: DaySheet, covers: string, minutes: number): void {
-  sheet.add({ topicId: null, kind: "practice", covers, minutes });
+function addMock(sheet: DaySheet, mock: Mock, minutes: number): void {
+  const covers = mock.id;
+  const questions = Math.round((mock.questions * minutes) / mock.minutes);
+  sheet.add({ topicId: null, kind: "practice", covers, minutes, questions });
   if (sheet.isFull) return;
   const review = Math.min(minutes * REVIEW_SHARE, LONGEST_BLOCK);
   sheet.add({
@@ -69,7 +68,8 @@ function nextMock(sheet: DaySheet, room: number): Mock | undefined {
     student.ledger.daysUncovered(id, day) * worth;
   return student.track.papers
     .flatMap((paper) =>
-      paper.durationMinutes <= room
+      paper.durationMinutes <= room &&
+      student.ledger.daysUncovered(paper.id, day) >= DAYS_BETWEEN_WHOLE_PAPERS
         ? paperMock(paper)
         : sectionMocks(student, paper),
     )
@@ -78,13 +78,20 @@ function nextMock(sheet: DaySheet, room: number): Mock | undefined {
 }
 
 function paperMock({ id, durationMinutes, questions }: Paper): Mock {
-  return { id, minutes: durationMinutes, worth: questions, isWholePaper: true };
+  return {
+    id,
+    minutes: durationMinutes,
+    questions,
+    worth: questions,
+    isWholePaper: true,
+  };
 }
 
 function sectionMocks(student: Student, paper: Paper): Mock[] {
   return paper.sections.map(({ id, questions, parts }) => ({
     id,
     minutes: tidyMinutes((paper.durationMinutes * questions) / paper.questions),
+    questions,
     worth: parts.reduce(
       (total, part) =>
         total + part.questions * emphasisOn(student, part.subjectId),

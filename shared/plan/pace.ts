@@ -4,8 +4,8 @@ import { addDays, type Day } from "@/shared/time/day";
 import {
   FINAL_STRETCH_DAYS,
   FINAL_STRETCH_REVIEW_SHARE,
-  hasSuggestedMock,
   minutesIn,
+  suggestedMocksIn,
   weekdayModes,
 } from "./calendar";
 import { type Lesson, STEP_SHARE, STEPS } from "./course";
@@ -97,9 +97,4 @@ function timeForTopics(
     Math.min(days, FINAL_STRETCH_DAYS) * FINAL_STRETCH_REVIEW_SHARE;
   const mockDays = modes.includes("mock") ? 0 : suggestedMocksIn(days);
   return (perWeek / 7) * (days - reviewDays - mockDays) * DEPENDABLE_SHARE;
-}
-
-function suggestedMocksIn(days: number): number {
-  const weeks = Array.from({ length: Math.floor(days / 7) }, (_, week) => week);
-  return weeks.filter(hasSuggestedMock).length;
 }

@@ -1,3 +1,4 @@
+import { WEAK_BELOW } from "@/shared/mocks/weakness";
 import { finishedTopicIds } from "@/shared/study/progress";
 import type { Profile, StudyLog, TopicProgress } from "@/shared/study/records";
 import { trackOf } from "@/shared/syllabus/syllabus";
@@ -6,7 +7,6 @@ import { addDays, type Day } from "@/shared/time/day";
 import { type Course, courseOf, type Lesson } from "./course";
 import { Ledger } from "./ledger";
 
-const WEAK_RATIO = 0.5;
 const OFFER_DAYS = 14;
 
 /** Everything that a plan is built from. */
@@ -68,7 +68,7 @@ export function ratioOf({ ratios }: Student, subjectId: string): number {
 }
 
 export function isWeak(student: Student, subjectId: string): boolean {
-  return ratioOf(student, subjectId) < WEAK_RATIO;
+  return ratioOf(student, subjectId) < WEAK_BELOW;
 }
 
 /** A weak subject gets twice the time. */

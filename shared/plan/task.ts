@@ -1,5 +1,10 @@
 import type { Task } from "@/shared/study/records";
-import { findSubject } from "@/shared/syllabus/syllabus";
+import {
+  findPaper,
+  findSection,
+  findSubject,
+} from "@/shared/syllabus/syllabus";
+import type { Paper } from "@/shared/syllabus/types";
 
 /** A task before it is given to a plan. */
 export type PlannedTask = Omit<Task, "planId"> & { id: string };
@@ -14,4 +19,19 @@ export function activityOf({ topicId, kind, covers }: Work): Activity {
   if (kind === "practice") return "mock";
   if (covers === undefined) return "mistakes";
   return findSubject(covers) ? "recap" : "mockReview";
+}
+
+/** The paper that a mock exam is, or is a section of. */
+export function paperOf(covers: string): Paper | undefined {
+  return (
+    findPaper(covers) ?? findPaper(covers.slice(0, covers.lastIndexOf(".")))
+  );
+}
+
+/** "TYT" for a whole paper, and "TYT Türkçe" for a section. */
+export function mockName(covers: string): string {
+  const paper = paperOf(covers)?.name ?? "";
+  const section = findSection(covers)?.name;
+  if (!section) return paper;
+  return paper.includes(section) ? section : `${paper} ${section}`;
 }

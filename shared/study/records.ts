@@ -46,6 +46,7 @@ export const planSchema = z.object({
   from: daySchema.optional(),
   /** A digest of what it was built from, which tells when it is out of date. */
   basis: z.string().max(64).optional(),
+  taskCount: z.int().min(0).optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 
@@ -63,6 +64,8 @@ export const taskSchema = z.object({
   position: z.int().min(0).max(1000).default(0),
   /** What a task with no topic is about: a mock exam's paper or section, or a subject. */
   covers: syllabusId.optional(),
+  /** How many questions a mock exam holds. */
+  questions: z.int().min(1).max(MAX_LOG_QUESTIONS).optional(),
   /** The last task of its kind that the plan has for its topic. */
   endsStep: z.boolean().optional(),
 });

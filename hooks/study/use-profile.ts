@@ -1,0 +1,8 @@
+import { useRecord } from "@/hooks/sync/use-records";
+import { PROFILE_ID } from "@/shared/study/records";
+import type { Stored } from "@/shared/sync/kinds";
+
+/** Undefined while loading, and null before onboarding. */
+export function useProfile(): Stored<"profile"> | null | undefined {
+  return useRecord("profile", PROFILE_ID);
+}

@@ -1,0 +1,67 @@
+import type { Profile } from "@/shared/study/records";
+import {
+  dayTotals,
+  type StudyTotals,
+  totalMinutes,
+  weekTotals,
+} from "@/shared/study/totals";
+import { type Day, weekdayOf, weekOf } from "@/shared/time/day";
+import {
+  activePlan,
+  agendaOf,
+  type AgendaTask,
+  type WeekRecords,
+} from "./agenda";
+import { budgetOn } from "./calendar";
+
+export interface WeekDay {
+  date: Day;
+  tasks: AgendaTask[];
+  studied: StudyTotals;
+}
+
+export interface Week {
+  days: WeekDay[];
+  today: WeekDay;
+  studied: StudyTotals;
+  /** The first day of this week that had a plan. */
+  startedOn: Day;
+  /** False from midnight until the day's tasks have been brought up to date. */
+  isPlanned: boolean;
+}
+
+export function weekFrom(records: WeekRecords, today: Day): Week {
+  const agenda = agendaOf(records);
+  const days = weekOf(today).map((date) => ({
+    date,
+    tasks: agenda.filter(
+      (task) => task.date === date && (task.done || date >= today),
+    ),
+    studied: dayTotals(records.logs, date),
+  }));
+  return {
+    days,
+    today: days[weekdayOf(today)]!,
+    studied: weekTotals(records.logs, today),
+    startedOn: records.plans.reduce(
+      (first, { from = today }) => (from < first ? from : first),
+      today,
+    ),
+    isPlanned: (activePlan(records.plans)?.from ?? "") >= today,
+  };
+}
+
+/** The minutes that the week asks for. Days before its first plan ask for none. */
+export function weekGoal(
+  { days, today, startedOn }: Week,
+  profile: Profile,
+): number {
+  return days
+    .filter(({ date }) => date >= startedOn)
+    .reduce(
+      (goal, { date, tasks }) =>
+        goal +
+        (date < today.date ? budgetOn(profile, date) : totalMinutes(tasks)),
+      0,
+    );
+}
