@@ -1,3 +1,4 @@
+import { entryName } from "@/shared/mocks/names";
 import { addCounts, netScore, roundNet, totalNet } from "@/shared/mocks/net";
 import type { MockExam, MockSection } from "@/shared/mocks/records";
 import { entriesIn } from "@/shared/mocks/validate";
@@ -8,7 +9,7 @@ import {
   RECENT_MOCKS,
   WEAK_BELOW,
 } from "@/shared/mocks/weakness";
-import { findPart, findSection } from "@/shared/syllabus/syllabus";
+import { findSection } from "@/shared/syllabus/syllabus";
 import type { Day } from "@/shared/time/day";
 
 export interface SectionResult {
@@ -74,7 +75,7 @@ export function compareMock(
     const ratio = netRatio(examType, taken.slice(0, RECENT_MOCKS).flat());
     return {
       id,
-      name: (findSection(id) ?? findPart(id))?.name ?? id,
+      name: entryName(entry),
       questions: questionsOf(entry),
       net,
       change: before

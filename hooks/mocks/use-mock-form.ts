@@ -1,0 +1,122 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useToday } from "@/hooks/study/use-today";
+import { useAccount } from "@/hooks/sync/use-account";
+import { confirm } from "@/lib/feedback/confirm";
+import { haptic } from "@/lib/feedback/haptics";
+import { newId } from "@/lib/ids";
+import { keepDraft } from "@/lib/mocks/kept-draft";
+import {
+  readSection,
+  type MockDraft,
+  type SectionReading,
+} from "@/shared/mocks/draft";
+import type { MockSection } from "@/shared/mocks/records";
+import type { ExamType } from "@/shared/syllabus/exam-type";
+import type { Paper, Section } from "@/shared/syllabus/types";
+import type { Stored } from "@/shared/sync/kinds";
+import { daySchema } from "@/shared/time/day";
+
+export interface MockFormStart {
+  examType: ExamType;
+  papers: Paper[];
+  initial: MockDraft;
+  /** The mock that is being edited. */
+  saved?: Stored<"mockExam">;
+}
+
+interface MockForm {
+  draft: MockDraft;
+  change(change: Partial<MockDraft>): void;
+  readings: (SectionReading & { section: Section })[];
+  entries: MockSection[];
+  /** Why saving was refused. */
+  problem?: "date" | "counts" | "empty";
+  save(): void;
+}
+
+export function useMockForm({
+  examType,
+  papers,
+  initial,
+  saved,
+}: MockFormStart): MockForm {
+  const { t } = useTranslation("mocks", { keyPrefix: "discard" });
+  const navigation = useNavigation();
+  const { store, cache } = useAccount();
+  const today = useToday();
+  const [draft, setDraft] = useState(initial);
+  const [edited, setEdited] = useState(false);
+  const [tried, setTried] = useState(false);
+  const finished = useRef(false);
+
+  const sections = papers.find(({ id }) => id === draft.paper)?.sections ?? [];
+  const readings = sections.map((section) => ({
+    section,
+    ...readSection(section, draft),
+  }));
+  const entries = readings.flatMap((reading) => reading.entries);
+
+  function findProblem(): MockForm["problem"] {
+    if (
+      !daySchema.safeParse(draft.date).success ||
+      draft.date > today ||
+      draft.date < "2000"
+    )
+      return "date";
+    if (readings.some((reading) => reading.problem)) return "counts";
+    return entries.length === 0 ? "empty" : undefined;
+  }
+
+  // A new mock's draft is kept for next time; only changes to a saved one could be lost.
+  usePreventRemove(!!saved && edited, async ({ data }) => {
+    const question = {
+      title: t("title"),
+      message: t("message"),
+      confirmLabel: t("confirm"),
+      destructive: true,
+    };
+    if (finished.current || (await confirm(question)))
+      navigation.dispatch(data.action);
+  });
+
+  return {
+    draft,
+    readings,
+    entries,
+    problem: tried ? findProblem() : undefined,
+    change(change) {
+      const next = { ...draft, ...change };
+      setDraft(next);
+      setEdited(true);
+      if (!saved) keepDraft(cache, next);
+    },
+    save() {
+      setTried(true);
+      if (findProblem()) return haptic("error");
+      if (finished.current) return;
+      finished.current = true;
+      const { id: mockId = newId(), createdAt = new Date().toISOString() } =
+        saved ?? {};
+      void store.put("mockExam", mockId, {
+        examType,
+        paper: draft.paper,
+        date: draft.date,
+        sections: entries,
+        createdAt,
+      });
+      haptic("success");
+      if (saved) return navigation.goBack();
+      const otherPapers = Object.entries(draft.typed).filter(
+        ([id]) => !id.startsWith(`${draft.paper}.`),
+      );
+      keepDraft(cache, { ...draft, typed: Object.fromEntries(otherPapers) });
+      navigation.dispatch(StackActions.replace("Analysis", { mockId }));
+    },
+  };
+}
