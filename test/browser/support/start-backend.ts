@@ -1,0 +1,44 @@
+import { spawn } from "node:child_process";
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { createInterface } from "node:readline";
+import { startScriptedModel } from "@/dev/model/scripted-model";
+import { exportWeb } from "@/scripts/export-web";
+
+const outDir = ".cache/web-test";
+
+/** The web build on the real backend, with a scripted model server behind it. */
+export default async function startBackend() {
+  if (!process.env.REUSE_WEB_BUILD)
+    await exportWeb({ outDir, standIns: ["store", "reminders"] });
+
+  const model = await startScriptedModel({});
+  process.env.MENTOR_URL = model.url;
+  process.env.MEMBERSHIP_SECRET = `whsec_${randomBytes(32).toString("base64")}`;
+  const { DATABASE_URL: _neverTheOperators, ...env } = process.env;
+  const server = spawn(
+    process.execPath,
+    ["--import", "tsx", "dev/serve.ts", outDir],
+    {
+      env: { ...env, PORT: "0" },
+      stdio: ["ignore", "pipe", "inherit"],
+    },
+  );
+  const exited = once(server, "exit");
+  process.env.PLAYWRIGHT_TEST_BASE_URL = await new Promise(
+    (resolve, reject) => {
+      void exited.then(() => reject(new Error("The backend did not start.")));
+      createInterface(server.stdout).on("line", (line) => {
+        const url = line.match(/^Listening on (.+)/)?.[1];
+        if (url) resolve(url);
+        else console.log(line);
+      });
+    },
+  );
+
+  return async () => {
+    server.kill();
+    await exited;
+    await model.close();
+  };
+}
