@@ -1,7 +1,7 @@
 import type { PathConfig, RouteProp } from "@react-navigation/native";
-import type { ComponentType } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { loadLater } from "@/components/ui/load-later";
-import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { LoadingScreen, ScreenBoundary } from "@/components/ui/screen-boundary";
 
 type ParamList = Record<string, object | undefined>;
 
@@ -12,11 +12,17 @@ export interface ScreenProps<
   route: RouteProp<Params, Name>;
 }
 
+interface ScreenOptions {
+  /** False on a screen that is drawn on, where iOS would take a stroke for a swipe back. */
+  fullScreenGestureEnabled?: boolean;
+}
+
 /** A flow's screens, each with its address under `/app/`. */
 export type ScreenTable<Params extends ParamList> = {
   [Name in keyof Params]: {
     link: string | PathConfig<ParamList>;
     component: ComponentType<ScreenProps<Params, Name>>;
+    options?: ScreenOptions;
   };
 };
 
@@ -24,4 +30,33 @@ export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   return loadLater(load, <LoadingScreen />);
+}
+
+export type AnyScreens = Record<
+  string,
+  { link: unknown; component: unknown; options?: ScreenOptions }
+>;
+
+export function linksOf(screens: AnyScreens): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(screens).map(([name, { link }]) => [name, link]),
+  );
+}
+
+export function screensOf(
+  screens: AnyScreens,
+): { name: string; component: ComponentType; options?: object }[] {
+  return Object.entries(screens).map(([name, { component, options }]) => ({
+    name,
+    component: component as ComponentType,
+    options,
+  }));
+}
+
+export function screenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

@@ -5,7 +5,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { errorText } from "@/lib/i18n/error-text";
-import { hasCode } from "@/shared/api/error";
+import { errorCode } from "@/shared/api/error";
 
 interface EmptyStateProps {
   icon: IconName;
@@ -62,7 +62,7 @@ export function ErrorState({
     variant: "secondary",
     onPress: onRetry,
   };
-  return hasCode(error, "offline") ? (
+  return errorCode(error) === "offline" ? (
     <EmptyState
       icon="wifi-off"
       title={errorText(error)}

@@ -44,4 +44,5 @@ export async function loadTheRest(): Promise<void> {
     await new Promise((resolve) => setTimeout(resolve, 30));
     await load().catch(() => undefined);
   }
+  performance.mark("all-code-loaded");
 }

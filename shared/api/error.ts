@@ -22,3 +22,9 @@ export class AppError extends Error {
 export function hasCode(error: unknown, ...codes: string[]): error is AppError {
   return error instanceof AppError && codes.includes(error.code);
 }
+
+/** The code of an error, or the code itself; anything unforeseen is `internal`. */
+export function errorCode(error: unknown): string {
+  if (typeof error === "string") return error;
+  return error instanceof AppError ? error.code : "internal";
+}

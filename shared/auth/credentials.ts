@@ -28,3 +28,10 @@ export const signInSchema = z.object({
   email: emailSchema,
   password: z.string().min(1, "password_missing").max(256, "password_long"),
 });
+
+export const repeatedPasswordSchema = z
+  .object({ password: newPasswordSchema, repeated: z.string() })
+  .refine(({ password, repeated }) => password === repeated, {
+    error: "password_mismatch",
+    path: ["repeated"],
+  });

@@ -1,0 +1,17 @@
+import { useEffect, type ReactElement } from "react";
+import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
+import { loadTheRest } from "@/components/ui/load-later";
+import { useEntitlementCheck } from "@/hooks/billing/use-premium";
+import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
+import { useOnline } from "@/hooks/ui/use-online";
+
+/** What goes on behind a student's screens. */
+export function BackgroundWork(): ReactElement {
+  const online = useOnline();
+  useEntitlementCheck();
+  useReminderSchedule();
+  useEffect(() => {
+    if (online) void loadTheRest();
+  }, [online]);
+  return <SaveFailureNotice />;
+}

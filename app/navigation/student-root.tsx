@@ -1,0 +1,65 @@
+import { useEffect, useState, type ReactElement } from "react";
+import { accountScreens } from "@/app/account/screens";
+import { mentorScreens } from "@/app/mentor/screens";
+import { mistakeScreens } from "@/app/mistakes/screens";
+import { Flow } from "@/app/navigation/flow";
+import { lazyScreen } from "@/app/navigation/screen-table";
+import { tabScreens } from "@/app/navigation/tabs";
+import { notebookScreens } from "@/app/notebook/screens";
+import { parentScreens } from "@/app/parents/screens";
+import { onboardingScreens, studyScreens } from "@/app/study/screens";
+import { loadLater } from "@/components/ui/load-later";
+import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { AccountProvider } from "@/hooks/sync/account-provider";
+import { useRecord } from "@/hooks/sync/use-records";
+import { useHasArrived } from "@/hooks/sync/use-sync-status";
+import { PROFILE_ID } from "@/shared/study/records";
+
+const { Profile, Paywall, Privacy, Terms } = accountScreens;
+const studentScreens = {
+  ...tabScreens,
+  ...studyScreens,
+  ...notebookScreens,
+  ...mistakeScreens,
+  ...mentorScreens,
+  ParentAccess: parentScreens.ParentAccess,
+  Profile,
+  Paywall,
+  Privacy,
+  Terms,
+};
+
+const FirstSyncScreen = lazyScreen(
+  async () => (await import("@/app/account/first-sync-screen")).FirstSyncScreen,
+);
+const BackgroundWork = loadLater(
+  async () => (await import("./background-work")).BackgroundWork,
+);
+const HEAD_START_MS = 400;
+
+export function StudentRoot({ userId }: { userId: string }): ReactElement {
+  // The first screen is drawn before anything else competes for the processor.
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <AccountProvider userId={userId}>
+      <StudentFlow />
+      {settled && <BackgroundWork />}
+    </AccountProvider>
+  );
+}
+
+function StudentFlow(): ReactElement {
+  const arrived = useHasArrived("ready");
+  const profile = useRecord("profile", PROFILE_ID);
+  if (profile === undefined) return <LoadingScreen />;
+  if (!arrived) return <FirstSyncScreen />;
+  return profile ? (
+    <Flow key="student" screens={studentScreens} />
+  ) : (
+    <Flow key="onboarding" screens={onboardingScreens} />
+  );
+}

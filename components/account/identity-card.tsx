@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import { useSession } from "@/hooks/account/use-session";
+
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation("account");
+  const user = useSession()?.user;
+  return (
+    <Card className="flex-row items-center">
+      <IconTile icon="person" size={48} />
+      <View className="flex-1">
+        <Text variant="heading" numberOfLines={1}>
+          {user?.email}
+        </Text>
+        <Text variant="caption">
+          {t(`profile.${user?.role ?? "student"}Account`)}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useAccount } from "@/hooks/sync/use-account";
+import { confirm } from "@/lib/feedback/confirm";
+import { setReminder } from "@/lib/reminders/reminder";
+import { deleteAccount, signOut } from "@/lib/session/actions";
+
+interface StudentExit {
+  signOut: () => Promise<void>;
+  deleteAccount: () => Promise<void>;
+}
+
+export function useStudentExit(): StudentExit {
+  const { t } = useTranslation("account");
+  const account = useAccount();
+
+  async function mayLeave(): Promise<boolean> {
+    await account.sync.run();
+    const count = account.status.getState().pending;
+    return (
+      count === 0 ||
+      confirm({
+        title: t("signOut.unsyncedTitle"),
+        message: t("signOut.unsynced", { count }),
+        confirmLabel: t("signOut.anyway"),
+      })
+    );
+  }
+
+  return {
+    async signOut() {
+      if (!(await mayLeave())) return;
+      setReminder(null);
+      await signOut();
+    },
+    async deleteAccount() {
+      await deleteAccount(() => account.wipe());
+      setReminder(null);
+    },
+  };
+}

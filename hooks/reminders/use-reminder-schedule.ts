@@ -1,0 +1,15 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+import { preferencesStore } from "@/lib/preferences/preferences";
+import { setReminder } from "@/lib/reminders/reminder";
+
+/** Keeps the system's reminder in step with the chosen time and language. */
+export function useReminderSchedule(): void {
+  const { reminderOn, reminderTime } = useStore(preferencesStore);
+  const text = useTranslation("account").t("reminder.text");
+  useEffect(
+    () => setReminder(reminderOn ? { time: reminderTime, text } : null),
+    [reminderOn, reminderTime, text],
+  );
+}

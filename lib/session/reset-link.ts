@@ -1,0 +1,25 @@
+import { addEventListener, getInitialURL } from "expo-linking";
+import { createStore } from "zustand/vanilla";
+
+export const APP_LINK = "sorudas://";
+
+/** Holds the token of the reset link that opened the app, until it is used or dropped. */
+export const resetLinkStore = createStore<{ token?: string }>(() => ({}));
+
+function takeToken(url: string | null): void {
+  const token = url?.match(/\/new-password\/?[#?]token=([\w-]+)/)?.[1];
+  if (token) resetLinkStore.setState({ token });
+}
+
+export async function watchResetLinks(): Promise<void> {
+  addEventListener("url", ({ url }) => takeToken(url));
+  takeToken(await getInitialURL());
+}
+
+export function dropResetLink(): void {
+  resetLinkStore.setState({ token: undefined });
+}
+
+export function appResetLink(token: string): string {
+  return `${APP_LINK}app/new-password?token=${token}`;
+}
