@@ -78,6 +78,26 @@ CREATE TABLE "chat_turns" (
 	CONSTRAINT "chat_turns_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "analyses" (
+	"user_id" uuid NOT NULL,
+	"mock_id" text NOT NULL,
+	"mock_version" timestamp (3) with time zone NOT NULL,
+	"basis" text NOT NULL,
+	"advice" text,
+	"failure" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "analyses_user_id_mock_id_pk" PRIMARY KEY("user_id","mock_id")
+);
+--> statement-breakpoint
+CREATE TABLE "parent_links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"student_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"code" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "record_heads" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
@@ -104,6 +124,9 @@ ALTER TABLE "answer_reports" ADD CONSTRAINT "answer_reports_user_id_users_id_fk"
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_turns" ADD CONSTRAINT "chat_turns_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_turns" ADD CONSTRAINT "chat_turns_user_id_thread_id_chat_threads_user_id_id_fk" FOREIGN KEY ("user_id","thread_id") REFERENCES "public"."chat_threads"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "analyses" ADD CONSTRAINT "analyses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_student_id_users_id_fk" FOREIGN KEY ("student_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_links" ADD CONSTRAINT "parent_links_parent_id_users_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_heads" ADD CONSTRAINT "record_heads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "password_resets_user_id_index" ON "password_resets" USING btree ("user_id");--> statement-breakpoint
@@ -114,4 +137,7 @@ CREATE INDEX "memberships_recheck_at_index" ON "memberships" USING btree ("reche
 CREATE INDEX "rate_counters_user_id_index" ON "rate_counters" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answer_reports_created_at_index" ON "answer_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "chat_turns_user_id_thread_id_position_index" ON "chat_turns" USING btree ("user_id","thread_id","position");--> statement-breakpoint
+CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("parent_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parent_links_code_index" ON "parent_links" USING btree ("code") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");
