@@ -46,6 +46,7 @@ export const chatTurns = pgTable(
     text: text("text").notNull(),
     fileId: text("file_id"),
     fileType: text("file_type").$type<FileType>(),
+    filePages: integer("file_pages"),
     pick: json("pick").$type<PickedQuestion>(),
     intent: text("intent").$type<Intent>(),
     language: text("language").$type<Language>().notNull(),
