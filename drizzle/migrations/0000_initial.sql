@@ -66,6 +66,7 @@ CREATE TABLE "chat_turns" (
 	"text" text NOT NULL,
 	"file_id" text,
 	"file_type" text,
+	"file_pages" integer,
 	"pick" json,
 	"intent" text,
 	"language" text NOT NULL,
