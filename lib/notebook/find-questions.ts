@@ -1,3 +1,4 @@
+import { createStore } from "zustand/vanilla";
 import { api } from "@/lib/api/client";
 import {
   asTitle,
@@ -18,6 +19,9 @@ const HOPELESS = [
   "image_too_large",
   "file_too_complex",
 ];
+
+/** Pages whose reading has failed in this run of the app, and will be tried again. */
+export const delayedPages = createStore<Record<string, true>>(() => ({}));
 
 const underWay = new Map<string, Promise<void>>();
 
@@ -89,9 +93,10 @@ export async function findQuestionsOfAll(
   const failures: unknown[] = [];
   for (const pageId of pageIds) {
     if (signal.aborted) return;
-    await findQuestions(notebook, pageId).catch((error: unknown) =>
-      failures.push(error),
-    );
+    await findQuestions(notebook, pageId).catch((error: unknown) => {
+      failures.push(error);
+      delayedPages.setState({ [pageId]: true });
+    });
     if (hasCode(failures.at(-1), "offline", "rate_limited")) break;
   }
   if (failures.length > 0) throw failures.at(-1);

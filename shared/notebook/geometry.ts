@@ -41,6 +41,11 @@ export function gapBetween(a: Box, b: Box): Point {
   };
 }
 
+export function boxesMeet(a: Box, b: Box, reach = 0): boolean {
+  const gap = gapBetween(a, b);
+  return gap.x <= reach && gap.y <= reach;
+}
+
 export function distanceToBox(point: Point, box: Box): number {
   const gap = gapBetween({ ...point, w: 0, h: 0 }, box);
   return Math.hypot(Math.max(0, gap.x), Math.max(0, gap.y));

@@ -1,8 +1,8 @@
 import type { Point } from "@/shared/geometry/box";
 import {
   boxAround,
+  boxesMeet,
   distanceBetweenSegments,
-  gapBetween,
 } from "@/shared/notebook/geometry";
 import type { Stroke } from "@/shared/notebook/stroke";
 import type { Drag, Scene } from "@/shared/notebook/tools/tool";
@@ -19,10 +19,8 @@ function sweptStrokes(
   const sweep = boxAround([from, to]);
   return strokes.filter(({ bounds, points, width }) => {
     const reach = radius + width / 2;
-    const gap = gapBetween(bounds, sweep);
     return (
-      gap.x <= reach &&
-      gap.y <= reach &&
+      boxesMeet(bounds, sweep, reach) &&
       points.some(
         (point, index) =>
           distanceBetweenSegments(

@@ -1,8 +1,8 @@
 import type { Point } from "@/shared/geometry/box";
 import {
   boxAround,
+  boxesMeet,
   distance,
-  gapBetween,
   loopContains,
 } from "@/shared/notebook/geometry";
 import type { Stroke } from "@/shared/notebook/stroke";
@@ -23,8 +23,7 @@ function strokesInside(
 ): Stroke[] {
   const reach = boxAround(loop);
   return strokes.filter(({ bounds, points }) => {
-    const gap = gapBetween(bounds, reach);
-    if (gap.x > 0 || gap.y > 0) return false;
+    if (!boxesMeet(bounds, reach)) return false;
     const stride = Math.ceil(points.length / SAMPLES);
     const samples = points.filter((_, index) => index % stride === 0);
     return (

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from "react";
+import { ActivityIndicator, View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useColors } from "@/hooks/ui/use-colors";
+
+interface HintProps {
+  text: string;
+  isBusy?: boolean;
+  /** Controls to the right of the text. */
+  children?: ReactNode;
+}
+
+/** One line of the tool panel, saying what to do next. */
+export function Hint({ text, isBusy, children }: HintProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View className="min-h-11 flex-row items-center gap-2">
+      {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
+      <Text
+        aria-live="polite"
+        variant="label"
+        color="muted"
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { NewPageTiles } from "@/components/notebook/new-page-tiles";
+import { PageMenu } from "@/components/notebook/page-menu";
+import { PageRow } from "@/components/notebook/page-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SearchField } from "@/components/ui/search-field";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { usePages } from "@/hooks/notebook/use-pages";
+import { useHasArrived } from "@/hooks/sync/use-sync-status";
+import { searchFor } from "@/shared/text/search";
+
+const SEARCH_FROM = 7;
+
+export function PageList(): ReactElement {
+  const { t } = useTranslation("notebook");
+  const pages = usePages();
+  const hasArrived = useHasArrived("listsReady");
+  const [menuPageId, setMenuPageId] = useState<string | null>(null);
+  const [typed, setTyped] = useState("");
+  const search = useDeferredValue(typed);
+  const found = useMemo(() => {
+    const matches = searchFor(search);
+    return pages?.filter(({ title }) => matches(title));
+  }, [pages, search]);
+
+  function whenEmpty(): ReactElement {
+    if (pages && pages.length > 0)
+      return (
+        <EmptyState
+          icon="search-off"
+          title={t("list.noMatch")}
+          message={t("list.noMatchHint")}
+        />
+      );
+    if (pages && hasArrived)
+      return (
+        <EmptyState
+          icon="auto-stories"
+          title={t("list.empty")}
+          message={t("list.emptyHint")}
+        />
+      );
+    return <SkeletonList />;
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PageRow page={item} onMenu={setMenuPageId} />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 32 }}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3 pt-1">
+            <NewPageTiles />
+            {(typed !== "" || (pages?.length ?? 0) >= SEARCH_FROM) && (
+              <SearchField
+                label={t("list.search")}
+                value={typed}
+                onChangeText={setTyped}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={whenEmpty()}
+      />
+      {menuPageId !== null && (
+        <PageMenu pageId={menuPageId} onClose={() => setMenuPageId(null)} />
+      )}
+    </View>
+  );
+}
