@@ -1,4 +1,5 @@
 import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import type { ChatParams } from "@/hooks/mentor/use-chat";
 
 export type MentorTabs = { Mentor: undefined };
 export const mentorTabs: ScreenTable<MentorTabs> = {
@@ -10,5 +11,24 @@ export const mentorTabs: ScreenTable<MentorTabs> = {
   },
 };
 
-export type MentorParams = Record<never, never>;
-export const mentorScreens: ScreenTable<MentorParams> = {};
+function fromJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export type MentorParams = { Conversation: ChatParams | undefined };
+export const mentorScreens: ScreenTable<MentorParams> = {
+  Conversation: {
+    link: {
+      path: "chat/:threadId?",
+      parse: { about: fromJson, attach: fromJson },
+      stringify: { about: JSON.stringify, attach: JSON.stringify },
+    },
+    component: lazyScreen(
+      async () => (await import("./conversation-screen")).ConversationScreen,
+    ),
+  },
+};

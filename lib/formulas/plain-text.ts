@@ -15,12 +15,14 @@ function textOfBlock(block: Block): string {
       return readableTex(block.formula.tex);
     case "list":
       return block.items
-        .flatMap((item) => [item.marker, ...item.blocks.map(textOfBlock)])
-        .join(" ");
+        .map(({ marker, blocks }) => `${marker} ${textOfBlocks(blocks)}`)
+        .join("\n");
     case "quote":
-      return block.blocks.map(textOfBlock).join(" ");
+      return textOfBlocks(block.blocks);
     case "table":
-      return block.rows.flat().map(textOfSpans).join(" ");
+      return block.rows
+        .map((row) => row.map(textOfSpans).join("\t"))
+        .join("\n");
     case "code":
       return block.text;
     case "rule":
@@ -28,11 +30,16 @@ function textOfBlock(block: Block): string {
   }
 }
 
-/** Markdown with formulas as one readable line, for previews, labels and print. */
+function textOfBlocks(blocks: Block[]): string {
+  return blocks.map(textOfBlock).join("\n");
+}
+
+/** Markdown with formulas in ordinary characters, fit to paste anywhere. */
+export function plainLines(markdown: string): string {
+  return textOfBlocks(parseMarkdown(markdown));
+}
+
+/** The same on one line, for previews and labels. */
 export function plainText(markdown: string): string {
-  return parseMarkdown(markdown)
-    .map(textOfBlock)
-    .join(" ")
-    .replace(/\s+/g, " ")
-    .trim();
+  return plainLines(markdown).replace(/\s+/g, " ").trim();
 }

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { attachmentName } from "@/components/mentor/attachment-name";
+import { Picture } from "@/components/mentor/picture";
+import { QuestionPicker } from "@/components/mentor/question-picker";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { useQuestionChoices } from "@/hooks/mentor/use-attachment";
+import type { Draft } from "@/lib/mentor/draft";
+
+/** The file that will go with the message: its preview, its upload, and the choice of one question on it. */
+export function DraftAttachment({ draft }: { draft: Draft }): ReactElement {
+  const { t } = useTranslation("mentor");
+  const attachment = useStore(draft.state, (state) => state.attachment);
+  const upload = useStore(draft.state, (state) => state.upload);
+  const choices = useQuestionChoices(attachment);
+  const [isPicking, setPicking] = useState(false);
+  const media = upload?.media;
+
+  function name(): string {
+    if (attachment) return attachmentName(t, attachment);
+    if (!media) return t("attachment.preparing");
+    return media.kind === "pdf" ? media.name : t("attachment.photo");
+  }
+
+  return (
+    <Card className="flex-row items-center gap-0 p-2 pr-0">
+      <View className="w-14">
+        <Picture
+          attachment={attachment}
+          localUri={media?.kind === "image" ? media.uri : undefined}
+          height={56}
+        />
+      </View>
+      <View className="flex-1 gap-1 px-2.5">
+        <Text variant="strong" numberOfLines={1}>
+          {name()}
+        </Text>
+        {upload &&
+          (upload.progress === null ? (
+            <Text variant="caption">{t("attachment.notSent")}</Text>
+          ) : (
+            <ProgressBar
+              value={upload.progress}
+              label={t("attachment.uploading")}
+            />
+          ))}
+        {choices.length > 1 && (
+          <Text variant="caption">
+            {t("pick.found", { count: choices.length })}
+          </Text>
+        )}
+      </View>
+      {choices.length > 1 && (
+        <Button
+          compact
+          variant="tinted"
+          label={t(attachment?.pick ? "pick.change" : "pick.open")}
+          onPress={() => setPicking(true)}
+        />
+      )}
+      <IconButton
+        icon="close"
+        color="muted"
+        label={t("attachment.remove")}
+        onPress={() => draft.setAttachment(null)}
+      />
+      {isPicking && attachment && (
+        <QuestionPicker
+          attachment={attachment}
+          choices={choices}
+          onClose={() => setPicking(false)}
+          onPick={(pick) => {
+            draft.setAttachment({ ...attachment, pick });
+            setPicking(false);
+          }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useStore } from "zustand";
+import { AboutCard } from "@/components/mentor/about-card";
+import { Chip } from "@/components/ui/chip";
+import { Logo } from "@/components/ui/logo";
+import { Text } from "@/components/ui/text";
+import type { Chat } from "@/hooks/mentor/use-chat";
+import { type Starter, startersFor, topicNameOf } from "@/lib/mentor/starters";
+import type { About } from "@/shared/mentor/messages";
+
+export function Welcome({
+  chat,
+  about,
+}: {
+  chat: Chat;
+  about?: About;
+}): ReactElement {
+  const { t } = useTranslation("mentor");
+  const { draft } = chat;
+  const hasAttachment = useStore(
+    draft.state,
+    (state) => !!(state.attachment ?? state.upload),
+  );
+
+  function start(starter: Starter): void {
+    const text = t(`starters.${starter}.message`, {
+      topic: topicNameOf(about),
+    });
+    if (!hasAttachment) return chat.ask(text);
+    draft.write(`${text} ${draft.state.getState().text.replace(text, "")}`);
+    chat.sendDraft();
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow p-4"
+    >
+      {about && <AboutCard about={about} />}
+      <View className="grow items-center justify-center gap-2 py-4">
+        {about?.type !== "mistake" && <Logo size={64} />}
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="figure"
+          className="mt-3 text-center"
+        >
+          {t(about || hasAttachment ? "welcome.titleAbout" : "welcome.title")}
+        </Text>
+        <Text color="muted" className="max-w-80 text-center">
+          {t("welcome.message")}
+        </Text>
+        <View className="mt-3 max-w-md flex-row flex-wrap justify-center gap-x-2">
+          {startersFor(about, hasAttachment).map((starter) => (
+            <Chip
+              key={starter}
+              label={t(`starters.${starter}.label`)}
+              onPress={() => start(starter)}
+            />
+          ))}
+        </View>
+      </View>
+      <Text variant="caption" className="text-center">
+        {t("welcome.caution")}
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useAddNotes } from "@/hooks/notebook/use-add-notes";
+import { hideToast, showToast } from "@/lib/feedback/toast";
+import type { Conversation } from "@/lib/mentor/conversation";
+import { splitQuestions } from "@/lib/mentor/split-questions";
+import type { Attachment, Turn } from "@/lib/mentor/turns";
+
+/** An existing page, the page that was sent in chat, or, with neither, a new one. */
+export interface NotePlace {
+  pageId?: string;
+  attachment?: Attachment;
+}
+
+type SaveNotes = (
+  how: "addNote" | "split",
+  turn: Turn,
+  place: NotePlace,
+) => Promise<void>;
+
+export function useSaveNotes(conversation: Conversation): SaveNotes {
+  const { t } = useTranslation("mentor");
+  const navigation = useNavigation();
+  const addNotes = useAddNotes();
+
+  return async (how, { answer: { text } }, { pageId, attachment }) => {
+    const notes =
+      how === "split" ? splitQuestions(text) : [{ text, questionNumber: null }];
+    const picked = attachment?.pick?.number ?? null;
+    // Finding the questions on a page takes the server a moment.
+    const waiting = { text: t("notes.placing") };
+    if (attachment) showToast(waiting);
+    const placedOn = await addNotes({
+      pageId,
+      source: attachment && {
+        ...attachment,
+        pages: Array.from({ length: attachment.pages }, (_, at) => at + 1),
+      },
+      title: conversation.state.getState().title,
+      notes: notes.map((note) => ({
+        ...note,
+        questionNumber: note.questionNumber ?? picked,
+      })),
+    }).finally(() => hideToast(waiting));
+
+    const open = (): void => navigation.navigate("Page", { pageId: placedOn });
+    if (how === "split" && navigation.isFocused()) open();
+    else
+      showToast({
+        text: t("notes.added"),
+        action: { label: t("notes.open"), onPress: open },
+      });
+  };
+}

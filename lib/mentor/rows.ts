@@ -1,0 +1,34 @@
+import { type Section, sectionsOf } from "@/lib/mentor/answer-sections";
+import { isAnswering, type Turn } from "@/lib/mentor/turns";
+
+/** Each card is a row of its own, so that scrolling and streaming draw a little at a time. */
+export type Row = { key: string } & (
+  | { type: "asked" | "ending"; turn: Turn }
+  | { type: "section"; section: Section; isStreaming: boolean }
+);
+
+const known = new WeakMap<Turn, Row[]>();
+
+function rowsOfTurn(turn: Turn): Row[] {
+  const isStreaming = isAnswering(turn.answer);
+  const sections = sectionsOf(turn.answer.text, isStreaming);
+  return [
+    { key: turn.id, type: "asked", turn },
+    ...sections.map((section, at): Row => ({
+      key: `${turn.id}/${at}`,
+      type: "section",
+      section,
+      isStreaming: isStreaming && at === sections.length - 1,
+    })),
+    { key: `${turn.id}/ending`, type: "ending", turn },
+  ];
+}
+
+/** Only a turn that has changed is cut again. */
+export function rowsOf(turns: Turn[]): Row[] {
+  return turns.flatMap((turn) => {
+    const rows = known.get(turn) ?? rowsOfTurn(turn);
+    known.set(turn, rows);
+    return rows;
+  });
+}

@@ -1,0 +1,12 @@
+import type { TextInputKeyPressEvent } from "react-native";
+
+/** Enter sends and Shift+Enter starts a new line. A touch keyboard has no Shift+Enter, so there it never sends. */
+export function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
+  const { key, shiftKey, isComposing } = nativeEvent as KeyboardEvent;
+  return (
+    key === "Enter" &&
+    !shiftKey &&
+    !isComposing &&
+    !matchMedia("(pointer: coarse)").matches
+  );
+}
