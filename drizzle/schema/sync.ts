@@ -1,4 +1,5 @@
 import { bigint, index, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
+import { instant } from "@/drizzle/columns";
 import { owner } from "@/drizzle/schema/auth";
 
 export const records = pgTable(
@@ -26,4 +27,6 @@ export const recordHeads = pgTable("record_heads", {
   userId: owner().primaryKey(),
   revision: bigint("revision", { mode: "number" }).notNull().default(0),
   storedBytes: bigint("stored_bytes", { mode: "number" }).notNull().default(0),
+  /** The latest push. */
+  syncedAt: instant("synced_at").notNull(),
 });

@@ -23,7 +23,7 @@ export function pushRecords(
   prepare: (tx: Database) => Envelope[] | Promise<Envelope[]>,
 ): Promise<PushReply> {
   return db.transaction(async (tx) => {
-    const before = await lockHead(tx, userId);
+    const before = await lockHead(tx, userId, new Date(now));
     const pushed = await prepare(tx);
     const current = await currentRows(tx, userId, pushed);
     // Never below the clock, so that a server restored from a backup gives out no revision twice.
@@ -65,11 +65,15 @@ export function pushRecords(
   });
 }
 
-async function lockHead(tx: Database, userId: string): Promise<Head> {
+async function lockHead(
+  tx: Database,
+  userId: string,
+  syncedAt: Date,
+): Promise<Head> {
   const [head] = await tx
     .insert(recordHeads)
-    .values({ userId })
-    .onConflictDoUpdate({ target: recordHeads.userId, set: { userId } })
+    .values({ userId, syncedAt })
+    .onConflictDoUpdate({ target: recordHeads.userId, set: { syncedAt } })
     .returning();
   return head!;
 }
