@@ -102,7 +102,8 @@ CREATE TABLE "parent_links" (
 CREATE TABLE "record_heads" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
-	"stored_bytes" bigint DEFAULT 0 NOT NULL
+	"stored_bytes" bigint DEFAULT 0 NOT NULL,
+	"synced_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "records" (
