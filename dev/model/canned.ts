@@ -49,7 +49,7 @@ $$x = \frac{18}{3} = 6$$
 /** The demo's reply to a request that no script matches. */
 export function cannedReply({ messages, schemaName }: ModelRequest): string {
   if (schemaName === "ink") {
-    return JSON.stringify({ kind: "words", text: "merhaba" });
+    return JSON.stringify({ text: "merhaba", kind: "words" });
   }
   const instructions = messages[0]?.text ?? "";
   const replies = instructions.includes("in English") ? english : turkish;

@@ -9,6 +9,7 @@ export const mentorSettingsSchema = z.object({
   MENTOR_MODEL: z.string().optional(),
   MENTOR_MMPROJ: z.string().optional(),
   MENTOR_BIN: z.string().optional(),
+  MENTOR_DIR: z.string().optional(),
   MENTOR_DOWNLOAD: z.stringbool("expected on or off").default(true),
   MENTOR_CONTEXT: z.coerce
     .number("expected a number of tokens")

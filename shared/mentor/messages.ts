@@ -86,6 +86,7 @@ export const messageSchema = z.object({
   /** The id of the attached file. */
   attachmentPath: z.string().nullable(),
   attachmentType: z.enum(["image", "pdf"]).nullable(),
+  attachmentPages: z.int().nullable(),
   pick: pickSchema.nullable(),
   intent: intentSchema.nullable(),
   /** `sending` exists on the device only. */

@@ -17,6 +17,13 @@ export const reportSchema = z.object({
 });
 export type Report = z.infer<typeof reportSchema>;
 
+const filedReportSchema = reportSchema.extend({
+  createdAt: z.iso.datetime(),
+  question: z.string(),
+  answer: z.string(),
+});
+export type FiledReport = z.infer<typeof filedReportSchema>;
+
 export const mentorRoutes = {
   state: {
     method: "GET",
@@ -94,5 +101,16 @@ export const mentorRoutes = {
     access: "student",
     params: byId,
     body: reportSchema,
+  },
+  reports: {
+    method: "GET",
+    path: "/operator/reports",
+    summary:
+      "Reported answers, for `sorudas reports` and the key that it finds in DATA_DIR",
+    access: "anyone",
+    query: z.object({
+      limit: z.coerce.number().int().min(1).max(10_000).default(50),
+    }),
+    reply: z.array(filedReportSchema),
   },
 } satisfies Record<string, Route>;

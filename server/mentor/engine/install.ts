@@ -3,7 +3,7 @@ import { existsSync } from "node:fs";
 import { mkdtemp, readdir, rename } from "node:fs/promises";
 import { basename, dirname, join, resolve } from "node:path";
 import { promisify } from "node:util";
-import { download } from "@/server/mentor/engine/download";
+import { download, pathOf } from "@/server/mentor/engine/download";
 import type { Pin, Pins } from "@/server/mentor/engine/pins";
 import { reasonOf } from "@/server/mentor/model/host";
 import type { MentorSettings } from "@/server/mentor/settings";
@@ -43,7 +43,7 @@ async function fetchPin(
   advice: string,
   onBytes: (bytes: number) => void,
 ): Promise<string> {
-  if (!settings.MENTOR_DOWNLOAD) {
+  if (!settings.MENTOR_DOWNLOAD && !existsSync(pathOf(pin, folder))) {
     throw new SetupError(`MENTOR_DOWNLOAD is off. ${advice}`);
   }
   return download(pin, folder, signal, onBytes).catch((error: unknown) => {

@@ -148,7 +148,7 @@ export const mentorModel = perServer(({ db, env, log, settings: server }) => {
     : localHost({
         settings,
         env: { ...process.env, ...env },
-        folder: join(server.DATA_DIR, "models"),
+        folder: settings.MENTOR_DIR ?? join(server.DATA_DIR, "models"),
         pins: defaultPins,
       });
   return new Model(host, db, log.child({ feature: "mentor" }));

@@ -1,0 +1,39 @@
+import { sql } from "drizzle-orm";
+import { chatTurns } from "@/drizzle/schema/mentor";
+import type { Database } from "@/server/database/database";
+import type { Run } from "@/server/mentor/chat/run";
+
+export type RunSnapshot = Pick<
+  Run,
+  "turn" | "text" | "facts" | "outcome" | "savedLength"
+>;
+
+/**
+ * Saves and renews all of a server's answers in one statement, and gives the ids of the runs saved.
+ * The others were stopped, replaced or deleted meanwhile, perhaps through another server.
+ */
+export async function saveRuns(
+  db: Database,
+  runs: RunSnapshot[],
+): Promise<Set<string>> {
+  const values = runs.map(({ turn, text, facts, outcome, savedLength }) => {
+    const hasGrown = text.length > savedLength;
+    return sql`(
+      ${turn.userId}::uuid, ${turn.id}::uuid, ${turn.runId}::uuid,
+      ${hasGrown ? text : null}::text, ${hasGrown ? facts : null}::text, ${outcome}::text
+    )`;
+  });
+  const { rows } = await db.execute<{ run_id: string }>(sql`
+    update ${chatTurns} as turn
+    set answer = coalesce(run.answer, turn.answer),
+      facts = coalesce(run.facts, turn.facts),
+      outcome = run.outcome,
+      alive_at = now()
+    from (values ${sql.join(values, sql`, `)})
+      as run (user_id, id, run_id, answer, facts, outcome)
+    where (turn.user_id, turn.id, turn.run_id) = (run.user_id, run.id, run.run_id)
+      and turn.outcome is null
+    returning turn.run_id
+  `);
+  return new Set(rows.map((row) => row.run_id));
+}

@@ -1,0 +1,44 @@
+import { clip, oneLine } from "@/server/mentor/text";
+import type { FileType } from "@/shared/files/routes";
+import type { About } from "@/shared/mentor/messages";
+import { findTopic } from "@/shared/syllabus/syllabus";
+import type { Language } from "@/shared/text/language";
+
+const TITLE_LENGTH = 60;
+/** Beside a photo, anything shorter is a "solve this" that names nothing. */
+const SHORTEST_CAPTION = 25;
+
+const attachmentTitles: Record<Language, Record<FileType, string>> = {
+  tr: { image: "Fotoğraftaki soru", pdf: "PDF'teki sorular" },
+  en: { image: "Question in a photo", pdf: "Questions in a PDF" },
+};
+
+/** Titles that give way to one taken from the first answer. */
+export const placeholderTitles = Object.values(attachmentTitles).flatMap(
+  (titles) => Object.values(titles),
+);
+
+/** Titles are cut from the conversation; asking the model would cost a slot and its cached prompt. */
+export function titleOfQuestion(question: {
+  text: string;
+  language: Language;
+  fileType: FileType | null;
+  about?: About | null;
+}): string {
+  const { text, language, fileType, about } = question;
+  const topicId = about?.type === "mistake" ? null : about?.topicId;
+  const topic = topicId ? findTopic(topicId) : undefined;
+  if (topic) return clip(topic.name, TITLE_LENGTH);
+  if (fileType && text.length < SHORTEST_CAPTION) {
+    return attachmentTitles[language][fileType];
+  }
+  return clip(oneLine(text), TITLE_LENGTH);
+}
+
+/** The first sentence, in which the mentor names the idea. Null if it is no use as a title. */
+export function titleOfAnswer(answer: string): string | null {
+  const prose = answer.split("\n").find((line) => /^[*\s]*\p{L}/u.test(line));
+  const [sentence = ""] = prose?.split(/[.:!?](?:\s|$)|[$\\]/) ?? [];
+  const title = oneLine(sentence.replace(/[*_`]/g, ""));
+  return title.length < 12 ? null : clip(title, TITLE_LENGTH);
+}

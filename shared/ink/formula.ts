@@ -1,0 +1,41 @@
+import {
+  type Box,
+  joinBoxes,
+  overlapArea,
+  padBox,
+  type Point,
+} from "@/shared/geometry/box";
+import { boxAround } from "@/shared/notebook/geometry";
+
+function isFlat({ w, h }: Box): boolean {
+  return h < 0.3 * w;
+}
+
+/** An equals sign or a fraction bar: a flat stroke that touches nothing, as no letter's bar does. */
+export function looksLikeFormula(ink: Point[][]): boolean {
+  const boxes = ink.map(boxAround);
+  return boxes.filter(isFlat).some((bar) => {
+    const others = boxes.filter((box) => box !== bar);
+    const within = (area: Box): Box[] =>
+      others.filter((box) => overlapArea(padBox(box, 0.02 * bar.w), area) > 0);
+    const beside = { ...bar, x: bar.x - 0.15 * bar.w, w: 1.3 * bar.w };
+    if (within(padBox(beside, 0.02 * bar.w)).length > 0) return false;
+
+    const reach = 0.7 * bar.w;
+    const above = within({ ...bar, y: bar.y - reach, h: reach });
+    const below = within({ ...bar, y: bar.y + bar.h, h: reach });
+    const isTwin = (box: Box): boolean =>
+      isFlat(box) && Math.abs(box.w - bar.w) < 0.4 * bar.w;
+    const isEquals =
+      above.length === 0 && below.length === 1 && below.every(isTwin);
+    return isEquals || (isTerm(above, bar) && isTerm(below, bar));
+  });
+}
+
+/** Ink that is centred on the bar and no wider, unlike the lines around an underlined word. */
+function isTerm(boxes: Box[], bar: Box): boolean {
+  if (boxes.every(isFlat)) return false;
+  const { x, w } = boxes.reduce(joinBoxes);
+  const offCentre = Math.abs(x + w / 2 - (bar.x + bar.w / 2));
+  return w < 1.1 * bar.w && offCentre < 0.25 * bar.w;
+}
