@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react";
-import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
+import { PageReader } from "@/components/notebook/page-reader";
 import { loadTheRest } from "@/components/ui/load-later";
 import { useEntitlementCheck } from "@/hooks/billing/use-premium";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
@@ -13,5 +13,9 @@ export function BackgroundWork(): ReactElement {
   useEffect(() => {
     if (online) void loadTheRest();
   }, [online]);
-  return <SaveFailureNotice />;
+  return (
+    <>
+      <PageReader />
+    </>
+  );
 }

@@ -1,18 +1,23 @@
 import { useEffect, useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { accountScreens } from "@/app/account/screens";
 import { mentorScreens } from "@/app/mentor/screens";
 import { mistakeScreens } from "@/app/mistakes/screens";
+import { mockScreens } from "@/app/mocks/screens";
 import { Flow } from "@/app/navigation/flow";
 import { lazyScreen } from "@/app/navigation/screen-table";
 import { tabScreens } from "@/app/navigation/tabs";
 import { notebookScreens } from "@/app/notebook/screens";
 import { parentScreens } from "@/app/parents/screens";
 import { onboardingScreens, studyScreens } from "@/app/study/screens";
+import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
 import { loadLater } from "@/components/ui/load-later";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { useMistakeWatch } from "@/hooks/mistakes/use-mistake-watch";
 import { AccountProvider } from "@/hooks/sync/account-provider";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
+import { useOnline } from "@/hooks/ui/use-online";
 import { PROFILE_ID } from "@/shared/study/records";
 
 const { Profile, Paywall, Privacy, Terms } = accountScreens;
@@ -22,6 +27,7 @@ const studentScreens = {
   ...notebookScreens,
   ...mistakeScreens,
   ...mentorScreens,
+  ...mockScreens,
   ParentAccess: parentScreens.ParentAccess,
   Profile,
   Paywall,
@@ -38,6 +44,7 @@ const BackgroundWork = loadLater(
 const HEAD_START_MS = 400;
 
 export function StudentRoot({ userId }: { userId: string }): ReactElement {
+  const online = useOnline();
   // The first screen is drawn before anything else competes for the processor.
   const [settled, setSettled] = useState(false);
   useEffect(() => {
@@ -47,12 +54,16 @@ export function StudentRoot({ userId }: { userId: string }): ReactElement {
   return (
     <AccountProvider userId={userId}>
       <StudentFlow />
-      {settled && <BackgroundWork />}
+      <SaveFailureNotice />
+      <ErrorBoundary fallback={null} resetKeys={[online]}>
+        {settled && <BackgroundWork />}
+      </ErrorBoundary>
     </AccountProvider>
   );
 }
 
 function StudentFlow(): ReactElement {
+  useMistakeWatch();
   const arrived = useHasArrived("ready");
   const profile = useRecord("profile", PROFILE_ID);
   if (profile === undefined) return <LoadingScreen />;

@@ -1,12 +1,13 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import type { TabParams } from "@/app/navigation/params";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { shadows } from "@/constants/theme";
+import { useNewPage } from "@/hooks/notebook/use-capture-page";
 
 const icons: Record<keyof TabParams, IconName> = {
   Home: "home",
@@ -21,6 +22,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const newPage = useNewPage();
 
   function tab(name: keyof TabParams): ReactElement {
     const selected = state.routes[state.index]?.name === name;
@@ -61,10 +63,15 @@ export function TabBar({
           <Touchable
             aria-label={t("tabs.camera")}
             feedback="action"
+            onPress={() => newPage.open("camera")}
             className="-mt-3 h-[54px] w-[54px] items-center justify-center rounded-full bg-brand"
             style={{ boxShadow: shadows.raised }}
           >
-            <Icon name="photo-camera" size={26} color="white" />
+            {newPage.busyWith ? (
+              <ActivityIndicator aria-hidden color="white" />
+            ) : (
+              <Icon name="photo-camera" size={26} color="white" />
+            )}
           </Touchable>
         </View>
         <View role="tablist" className="flex-[2] flex-row">

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { InviteCard } from "@/components/parents/invite-card";
 import { LinkedParents } from "@/components/parents/linked-parents";
+import { ReportPreview } from "@/components/parents/report-preview";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
@@ -29,6 +30,7 @@ export function ParentAccessScreen(): ReactElement {
         />
       )}
       <Section title={t("access.preview")}>
+        <ReportPreview />
         <Text variant="caption">{t("access.neverSeen")}</Text>
       </Section>
     </Screen>
