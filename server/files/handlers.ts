@@ -1,5 +1,79 @@
+import { randomUUID } from "node:crypto";
+import type { Response } from "express";
+import { z } from "zod";
 import type { Context, Feature } from "@/server/feature";
+import { withUpload } from "@/server/files/receive";
+import {
+  findFile,
+  readFileContent,
+  saveFile,
+  type StoredFile,
+} from "@/server/files/store";
+import { fileWorkers } from "@/server/files/workers";
+import { implement } from "@/server/http/implement";
+import { parseInput } from "@/server/http/router";
+import {
+  fileIdSchema,
+  fileRoutes,
+  type FileType,
+  uploadedFileSchema,
+} from "@/shared/files/routes";
 
-export function filesFeature(_context: Context): Feature {
-  return { handlers: [] };
+const formSchema = z.object({ id: fileIdSchema.default(randomUUID) });
+
+/** A month offline, at 15 pages and 25 crops a day, still goes up in one sitting. */
+const uploadRate = { max: 2000, minutes: 60 };
+
+async function storeUpload(
+  context: Context,
+  userId: string,
+  id: string,
+  path: string,
+): Promise<StoredFile> {
+  const earlier = await findFile(context.db, userId, id);
+  if (earlier) return earlier;
+  const file = await fileWorkers(context).run(
+    userId,
+    "prepareUpload",
+    () => path,
+  );
+  return saveFile(context.db, userId, id, file);
+}
+
+function sendInert(res: Response, type: FileType, content: Buffer): void {
+  res
+    .attachment(type === "pdf" ? "file.pdf" : "file.jpg")
+    .set({
+      "Cache-Control": "no-store",
+      "Content-Security-Policy": "default-src 'none'; sandbox",
+      "X-Content-Type-Options": "nosniff",
+    })
+    .send(content);
+}
+
+export function filesFeature(context: Context): Feature {
+  return {
+    handlers: [
+      implement(
+        fileRoutes.upload,
+        ({ user, req, res }) =>
+          withUpload(req, res, async (path, fields) => {
+            const { id } = parseInput(formSchema, fields);
+            return uploadedFileSchema.parse(
+              await storeUpload(context, user.id, id, path),
+            );
+          }),
+        { rate: uploadRate },
+      ),
+      implement(fileRoutes.download, async ({ user, params, res }) => {
+        const { type, content } = await readFileContent(
+          context.db,
+          user.id,
+          params.id,
+        );
+        sendInert(res, type, content);
+      }),
+    ],
+    stop: () => fileWorkers(context).stop(),
+  };
 }

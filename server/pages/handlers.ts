@@ -1,5 +1,19 @@
 import type { Context, Feature } from "@/server/feature";
+import { implement } from "@/server/http/implement";
+import { pageFromPdf } from "@/server/pages/from-pdf";
+import { pageRoutes } from "@/shared/pages/routes";
 
-export function pagesFeature(_context: Context): Feature {
-  return { handlers: [] };
+/** A month of pages, at 15 a day, within the hour. */
+const rate = { max: 600, minutes: 60 };
+
+export function pagesFeature(context: Context): Feature {
+  return {
+    handlers: [
+      implement(
+        pageRoutes.fromPdf,
+        ({ user, body }) => pageFromPdf(context, user.id, body),
+        { rate },
+      ),
+    ],
+  };
 }

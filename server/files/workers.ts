@@ -1,0 +1,60 @@
+import { Piscina } from "piscina";
+import { perServer } from "@/server/feature";
+import type {
+  JobInput,
+  JobName,
+  JobResult,
+  Outcome,
+} from "@/server/files/jobs";
+import { createTurns } from "@/server/files/turns";
+import { fileError } from "@/shared/files/errors";
+
+const JOB_LIMIT_MS = 45_000;
+const IDLE_MS = 10 * 60_000;
+
+export interface Workers {
+  /** `load` is called when the job's turn comes, so that waiting jobs hold no file in memory. */
+  run<Name extends JobName>(
+    userId: string,
+    name: Name,
+    load: () => JobInput<Name> | Promise<JobInput<Name>>,
+  ): Promise<JobResult<Name>>;
+  stop(): Promise<void>;
+}
+
+/** Threads start on demand and end when idle, which gives their WebAssembly memory back. */
+export function createWorkers(threads: number): Workers {
+  const pool = new Piscina({
+    filename: new URL("./worker.js", import.meta.url).href,
+    minThreads: 0,
+    maxThreads: threads,
+    idleTimeout: IDLE_MS,
+    execArgv: [],
+  });
+  // A thread that fails between jobs is replaced; unheard, its error would end the process.
+  pool.on("error", () => {});
+  const takeTurn = createTurns({
+    running: threads,
+    waitingPerAccount: 30,
+    waitingAccounts: 50 * threads,
+  });
+
+  return {
+    run: (userId, name, load) =>
+      takeTurn(userId, async () => {
+        const input = await load();
+        const signal = AbortSignal.timeout(JOB_LIMIT_MS);
+        const outcome: Outcome<JobResult<typeof name>> = await pool
+          .run({ name, input }, { signal })
+          .catch((error: unknown) => {
+            throw signal.aborted ? fileError("file_too_complex") : error;
+          });
+        if ("refusal" in outcome) throw fileError(outcome.refusal);
+        return outcome.result;
+      }),
+    stop: () => pool.destroy(),
+  };
+}
+
+/** For short jobs. Reading pages has threads of its own, so an upload never waits behind it. */
+export const fileWorkers = perServer(() => createWorkers(2));
