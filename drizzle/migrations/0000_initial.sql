@@ -29,6 +29,22 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_seller_purchase_id_pk" PRIMARY KEY("seller","purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"type" text NOT NULL,
+	"pages" integer NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"size" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	"words" jsonb,
+	"findings" jsonb,
+	"checked_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"unused" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "files_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -121,6 +137,7 @@ CREATE TABLE "records" (
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rate_counters" ADD CONSTRAINT "rate_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answer_reports" ADD CONSTRAINT "answer_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -136,6 +153,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_recheck_at_index" ON "memberships" USING btree ("recheck_at");--> statement-breakpoint
+CREATE INDEX "files_checked_at_index" ON "files" USING btree ("checked_at");--> statement-breakpoint
 CREATE INDEX "rate_counters_user_id_index" ON "rate_counters" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answer_reports_created_at_index" ON "answer_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "chat_turns_user_id_thread_id_position_index" ON "chat_turns" USING btree ("user_id","thread_id","position");--> statement-breakpoint
