@@ -7,7 +7,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { shadows } from "@/constants/theme";
-import { useNewPage } from "@/hooks/notebook/use-capture-page";
+import { useNewPage } from "@/hooks/notebook/use-new-page";
 
 const icons: Record<keyof TabParams, IconName> = {
   Home: "home",

@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { tintOf } from "@/constants/theme";
-import { useNewPage } from "@/hooks/notebook/use-capture-page";
+import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useColors } from "@/hooks/ui/use-colors";
 
 const tiles = [

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useNewPage } from "@/hooks/notebook/use-capture-page";
+import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useRecords } from "@/hooks/sync/use-records";
 import type { NotebookPage } from "@/shared/notebook/records";
 

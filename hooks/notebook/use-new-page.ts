@@ -51,9 +51,3 @@ export function useNewPage(): NewPage {
     busyWith: media.isPreparing || isImporting ? lastSource : null,
   };
 }
-
-/** From the shutter straight to the page, in "Mark wrong" mode. */
-export function useCapturePage(): () => void {
-  const { open } = useNewPage();
-  return () => open("camera");
-}
