@@ -1,5 +1,6 @@
 import { AppError } from "@/shared/api/error";
 import type { Route, RouteInput, RouteReply } from "@/shared/api/route";
+import { authRoutes, type Role, type Session } from "@/shared/auth/routes";
 
 export interface SendOptions {
   form?: FormData;
@@ -73,4 +74,26 @@ export function createApiClient(url: string, token?: string): ApiClient {
       return route.reply?.parse(await response.json()) as RouteReply<R>;
     },
   };
+}
+
+export interface Account extends ApiClient, Session {}
+
+export function accountAt(url: string, { token, user }: Session): Account {
+  return { ...createApiClient(url, token), token, user };
+}
+
+export async function signUp(
+  url: string,
+  credentials: { email: string; password: string },
+  role?: Role,
+): Promise<Account> {
+  const account = accountAt(
+    url,
+    await createApiClient(url).call(authRoutes.signUp, { body: credentials }),
+  );
+  if (role)
+    account.user = await account.call(authRoutes.chooseRole, {
+      body: { role },
+    });
+  return account;
 }

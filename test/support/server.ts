@@ -2,7 +2,12 @@ import { randomUUID } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createApiClient, type ApiClient } from "@/dev/api-client";
+import {
+  accountAt,
+  createApiClient,
+  type Account,
+  type ApiClient,
+} from "@/dev/api-client";
 import { openMemoryDatabase } from "@/dev/memory-database";
 import { recordMembership } from "@/server/billing/memberships";
 import type { Database } from "@/server/database/database";
@@ -12,12 +17,11 @@ import {
   type ServerOptions,
 } from "@/server/server";
 import type { Environment } from "@/server/settings";
-import { authRoutes, type Role, type Session } from "@/shared/auth/routes";
+import type { Role, Session } from "@/shared/auth/routes";
+import { signUpAt, testPassword } from "@/test/support/accounts";
 import { createScratchDatabase, postgresUrl } from "@/test/support/postgres";
 
-export const testPassword = "correct horse battery";
-
-export interface Account extends ApiClient, Session {}
+export { testPassword, type Account };
 
 export interface TestServer extends RunningServer {
   db: Database;
@@ -25,7 +29,7 @@ export interface TestServer extends RunningServer {
   logs: string[];
   /** A caller who is not signed in. */
   anyone: ApiClient;
-  signUp(role?: Role): Promise<Account>;
+  signUp(role?: Role, email?: string): Promise<Account>;
   student(): Promise<Account>;
   parent(): Promise<Account>;
   premiumStudent(): Promise<Account>;
@@ -72,24 +76,8 @@ export async function startTestServer(
     },
   });
   const { db } = server.context;
-  const anyone = createApiClient(server.url);
-
-  function as({ token, user }: Session): Account {
-    return { ...createApiClient(server.url, token), token, user };
-  }
-
-  async function signUp(role?: Role): Promise<Account> {
-    const body = {
-      email: `${randomUUID()}@example.com`,
-      password: testPassword,
-    };
-    const account = as(await anyone.call(authRoutes.signUp, { body }));
-    if (role)
-      account.user = await account.call(authRoutes.chooseRole, {
-        body: { role },
-      });
-    return account;
-  }
+  const signUp = (role?: Role, email?: string) =>
+    signUpAt(server.url, role, email);
 
   function setPremiumUntil({ user }: Account, expiresAt: Date): Promise<void> {
     return recordMembership(db, {
@@ -105,8 +93,8 @@ export async function startTestServer(
     ...server,
     db,
     logs,
-    anyone,
-    as,
+    anyone: createApiClient(server.url),
+    as: (session) => accountAt(server.url, session),
     signUp,
     setPremiumUntil,
     student: () => signUp("student"),
