@@ -3,7 +3,7 @@ import type { DestinationStream } from "pino";
 import type { OpenDatabase } from "@/server/database/database";
 import { openDatabase } from "@/server/database/open";
 import type { Context, Feature, FeatureFactory } from "@/server/feature";
-import { productFeatures } from "@/server/features";
+import { featureSettings, productFeatures } from "@/server/features";
 import { healthFeature } from "@/server/health/handlers";
 import { createApp, type AppOptions } from "@/server/http/app";
 import { drain, listen } from "@/server/http/listen";
@@ -41,6 +41,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { env, extraFeatures = [] } = options;
   const settings = readSettings(settingsSchema, env);
+  for (const schema of featureSettings) readSettings(schema, env);
   const log = createLog(settings.LOG_LEVEL, options.logTo);
   const { db, tidy, close } =
     options.database ?? (await openDatabase(settings, log));
