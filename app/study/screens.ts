@@ -22,5 +22,18 @@ export const onboardingScreens: ScreenTable<OnboardingParams> = {
   },
 };
 
-export type StudyParams = Record<never, never>;
-export const studyScreens: ScreenTable<StudyParams> = {};
+export type StudyParams = { Plan: undefined; ExamSettings: undefined };
+export const studyScreens: ScreenTable<StudyParams> = {
+  Plan: {
+    link: "plan",
+    component: lazyScreen(
+      async () => (await import("./plan-screen")).PlanScreen,
+    ),
+  },
+  ExamSettings: {
+    link: "exam",
+    component: lazyScreen(
+      async () => (await import("./exam-settings-screen")).ExamSettingsScreen,
+    ),
+  },
+};

@@ -35,3 +35,9 @@ export function mockName(covers: string): string {
   if (!section) return paper;
   return paper.includes(section) ? section : `${paper} ${section}`;
 }
+
+/** Round counts that span what a student solves in this many minutes. */
+export function likelyQuestionCounts(minutes: number): number[] {
+  const step = minutes > 30 ? 10 : 5;
+  return [1, 2, 3, 4, 5].map((times) => times * step);
+}

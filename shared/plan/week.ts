@@ -12,7 +12,9 @@ import {
   type AgendaTask,
   type WeekRecords,
 } from "./agenda";
+import { SHORTEST_BLOCK } from "./blocks";
 import { budgetOn } from "./calendar";
+import { activityOf } from "./task";
 
 export interface WeekDay {
   date: Day;
@@ -64,4 +66,15 @@ export function weekGoal(
         (date < today.date ? budgetOn(profile, date) : totalMinutes(tasks)),
       0,
     );
+}
+
+/** Whether a block is left beside what cannot give way: done tasks and the due mistakes. */
+export function hasRoomForTopic(
+  { date, tasks }: WeekDay,
+  profile: Profile,
+): boolean {
+  const fixed = tasks.filter(
+    (task) => task.done || activityOf(task) === "mistakes",
+  );
+  return budgetOn(profile, date) - totalMinutes(fixed) >= SHORTEST_BLOCK;
 }

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { PaceNotice } from "@/components/plan/pace-notice";
+import { DailyMinutesField } from "@/components/study/daily-minutes-field";
+import { ExamChoice } from "@/components/study/exam-choice";
+import { ExamDateField } from "@/components/study/exam-date-field";
+import { WeekdayModesField } from "@/components/study/weekday-modes-field";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { TopBar } from "@/components/ui/top-bar";
+import { usePlanState } from "@/hooks/plan/use-plan-state";
+import { useExamForm } from "@/hooks/study/use-exam-form";
+import { useStore } from "@/hooks/sync/use-store";
+import { useFormat } from "@/hooks/ui/use-format";
+import { showToast } from "@/lib/feedback/toast";
+import { saveProfile } from "@/lib/study/profile";
+import type { PlanInput } from "@/shared/plan/student";
+import { examFormSchema } from "@/shared/study/forms";
+
+export function ExamSettingsScreen(): ReactElement {
+  const state = usePlanState();
+  return state ? <ExamSettingsForm input={state} /> : <LoadingScreen />;
+}
+
+function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
+  const { t } = useTranslation(["study", "common"]);
+  const navigation = useNavigation();
+  const format = useFormat();
+  const store = useStore();
+  const { profile, today } = input;
+  const form = useExamForm(profile);
+  const typed = useWatch({ control: form.control });
+  const valid = examFormSchema(today).safeParse(typed).data;
+  //GUARD
+
+  const save = form.handleSubmit((settings) => {
+    void saveProfile(store, settings);
+    showToast({ text: t("settings.saved") });
+    navigation.goBack();
+  });
+  const takeAdvice = (minutes: number): ButtonProps => ({
+    label: t("pace.use", { duration: format.duration(minutes) }),
+    onPress: () =>
+      form.setValue("dailyMinutes", String(minutes), { shouldDirty: true }),
+  });
+
+  return (
+    <Screen
+      header={<TopBar title={t("settings.title")} />}
+      footer={<Button label={t("common:actions.save")} onPress={save} />}
+    >
+      <ExamChoice form={form} />
+      {typed.examType !== profile.examType && (
+        <Notice
+          message={t("settings.keepsProgress", { exam: profile.examType })}
+        />
+      )}
+      <ExamDateField form={form} />
+      <DailyMinutesField form={form} />
+      {valid && (
+        <PaceNotice
+          input={{ ...input, profile: { ...profile, ...valid } }}
+          action={takeAdvice}
+        />
+      )}
+      <WeekdayModesField form={form} />
+    </Screen>
+  );
+}

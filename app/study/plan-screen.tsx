@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PremiumGate } from "@/components/billing/premium-gate";
+import { PaceAdvice } from "@/components/plan/plan-advice";
+import { PlanDays } from "@/components/plan/plan-days";
+import { PlanPaused } from "@/components/plan/plan-paused";
+import { RebuildButton } from "@/components/plan/rebuild-button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { TopBar } from "@/components/ui/top-bar";
+import { useProfile } from "@/hooks/study/use-profile";
+import { useToday } from "@/hooks/study/use-today";
+import { useWeek } from "@/hooks/study/use-week";
+import { useFormat } from "@/hooks/ui/use-format";
+import { addDays, weekStartOf } from "@/shared/time/day";
+
+export function PlanScreen(): ReactElement {
+  return (
+    <PremiumGate>
+      <WeekPlan />
+    </PremiumGate>
+  );
+}
+
+function WeekPlan(): ReactElement {
+  const { t } = useTranslation("study");
+  const navigation = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const profile = useProfile();
+  const week = useWeek(today);
+  if (!profile || !week?.isPlanned) return <LoadingScreen />;
+  const monday = weekStartOf(today);
+  const isPaused = today >= profile.examDate;
+
+  return (
+    <Screen
+      header={
+        <TopBar
+          title={t("plan.title")}
+          caption={`${format.date(monday, "short")} – ${format.date(addDays(monday, 6), "short")}`}
+          action={
+            <IconButton
+              icon="tune"
+              label={t("settings.title")}
+              onPress={() => navigation.navigate("ExamSettings")}
+            />
+          }
+        />
+      }
+      footer={!isPaused && <RebuildButton />}
+    >
+      <PaceAdvice />
+      {isPaused ? (
+        <PlanPaused isExamDay={today === profile.examDate} />
+      ) : (
+        <PlanDays week={week} profile={profile} />
+      )}
+    </Screen>
+  );
+}

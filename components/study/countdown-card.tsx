@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { useFormat } from "@/hooks/ui/use-format";
+import type { Profile } from "@/shared/study/records";
+import { daysLeft } from "@/shared/study/today";
+import type { Day } from "@/shared/time/day";
+
+interface CountdownCardProps {
+  profile: Profile;
+  today: Day;
+  /** Beside the countdown. */
+  children: ReactNode;
+}
+
+export function CountdownCard({
+  profile,
+  today,
+  children,
+}: CountdownCardProps): ReactElement {
+  const { t } = useTranslation("study");
+  const format = useFormat();
+  const count = daysLeft(profile, today);
+  const arrived = count === 0 ? t("countdown.examDay") : t("countdown.over");
+  return (
+    <Card
+      tint="primary"
+      className="flex-row items-center gap-2 rounded-[20px] py-3 pr-3"
+    >
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" color="muted">
+          {profile.examType} · {format.date(profile.examDate)}
+        </Text>
+        <Text variant="hero" color="primary">
+          {count > 0 ? t("countdown.daysLeft", { count }) : arrived}
+        </Text>
+      </View>
+      {children}
+    </Card>
+  );
+}

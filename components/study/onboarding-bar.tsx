@@ -1,0 +1,59 @@
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+
+interface OnboardingBarProps {
+  /** From 1. */
+  step: number;
+  total: number;
+  onBack: () => void;
+}
+
+export function OnboardingBar({
+  step,
+  total,
+  onBack,
+}: OnboardingBarProps): ReactElement {
+  const { t } = useTranslation(["study", "common"]);
+  const signOut = useSignOut();
+
+  useEffect(() => {
+    if (step === 1 || Platform.OS !== "android") return;
+    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => backButton.remove();
+  }, [step, onBack]);
+
+  return (
+    <View className="min-h-14 w-full max-w-content flex-row items-center gap-3 self-center pl-1.5 pr-4">
+      {step > 1 ? (
+        <IconButton
+          icon="arrow-back"
+          label={t("common:actions.back")}
+          onPress={onBack}
+        />
+      ) : (
+        <IconButton
+          icon="logout"
+          color="muted"
+          label={t("onboarding.signOut")}
+          onPress={() => void signOut()}
+        />
+      )}
+      <View className="flex-1">
+        <ProgressBar
+          value={step / total}
+          label={t("onboarding.step", { step, total })}
+        />
+      </View>
+      <Text aria-hidden variant="label" color="muted">
+        {step}/{total}
+      </Text>
+    </View>
+  );
+}

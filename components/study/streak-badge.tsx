@@ -1,0 +1,59 @@
+import { type ReactElement, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useRecords } from "@/hooks/sync/use-records";
+import { type Streak, streakOf } from "@/shared/study/streak";
+import type { Day } from "@/shared/time/day";
+
+/** Reads the whole study log, so show it once the rest of the screen has what it needs. */
+export function LiveStreakBadge({ today }: { today: Day }): ReactElement {
+  const logs = useRecords("studyLog");
+  const streak = useMemo(() => logs && streakOf(logs, today), [logs, today]);
+  return <StreakBadge today={today} streak={streak} />;
+}
+
+/** The flame is lit once today counts. */
+export function StreakBadge({
+  today,
+  streak,
+}: {
+  today: Day;
+  streak?: Streak;
+}): ReactElement {
+  const { t } = useTranslation(["study", "common"]);
+  const isLit = streak?.lastStudyDate === today;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={
+        streak
+          ? t("streak.label", { days: streak.streak })
+          : t("common:loading")
+      }
+      className="overflow-hidden rounded-[14px] border border-amber/40 bg-background"
+    >
+      <View className="min-w-20 items-center bg-amber/10 px-2.5 py-2">
+        <View className="min-h-7 flex-row items-center gap-0.5">
+          <Icon
+            name="local-fire-department"
+            color={isLit ? "amber" : "outline"}
+          />
+          {streak ? (
+            <Text variant="figure" color="warning">
+              {streak.streak}
+            </Text>
+          ) : (
+            <Skeleton className="w-4" />
+          )}
+        </View>
+        <Text variant="tiny" color="warning">
+          {t("streak.unit")}
+        </Text>
+      </View>
+    </View>
+  );
+}
