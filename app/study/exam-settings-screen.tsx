@@ -16,6 +16,7 @@ import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useExamForm } from "@/hooks/study/use-exam-form";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useLeaveGuard } from "@/hooks/ui/use-leave-guard";
 import { showToast } from "@/lib/feedback/toast";
 import { saveProfile } from "@/lib/study/profile";
 import type { PlanInput } from "@/shared/plan/student";
@@ -35,11 +36,16 @@ function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
   const form = useExamForm(profile);
   const typed = useWatch({ control: form.control });
   const valid = examFormSchema(today).safeParse(typed).data;
-  //GUARD
+  const allowLeaving = useLeaveGuard(form.formState.isDirty, {
+    title: t("discard.title"),
+    message: t("discard.message"),
+    confirmLabel: t("discard.confirm"),
+  });
 
   const save = form.handleSubmit((settings) => {
     void saveProfile(store, settings);
     showToast({ text: t("settings.saved") });
+    allowLeaving();
     navigation.goBack();
   });
   const takeAdvice = (minutes: number): ButtonProps => ({

@@ -4,6 +4,7 @@ import { BackHandler, Platform, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { useStudentExit } from "@/hooks/account/use-student-exit";
 
 interface OnboardingBarProps {
   /** From 1. */
@@ -18,7 +19,7 @@ export function OnboardingBar({
   onBack,
 }: OnboardingBarProps): ReactElement {
   const { t } = useTranslation(["study", "common"]);
-  const signOut = useSignOut();
+  const { signOut } = useStudentExit();
 
   useEffect(() => {
     if (step === 1 || Platform.OS !== "android") return;

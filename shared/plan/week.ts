@@ -28,7 +28,7 @@ export interface Week {
   studied: StudyTotals;
   /** The first day of this week that had a plan. */
   startedOn: Day;
-  /** False from midnight until the day's tasks have been brought up to date. */
+  /** False while the week has no plan, or one that counts on tasks which were missed. */
   isPlanned: boolean;
 }
 
@@ -49,7 +49,9 @@ export function weekFrom(records: WeekRecords, today: Day): Week {
       (first, { from = today }) => (from < first ? from : first),
       today,
     ),
-    isPlanned: (activePlan(records.plans)?.from ?? "") >= today,
+    isPlanned:
+      !!activePlan(records.plans) &&
+      agenda.every(({ date, done }) => done || date >= today),
   };
 }
 
