@@ -10,6 +10,7 @@ import { tabScreens } from "@/app/navigation/tabs";
 import { notebookScreens } from "@/app/notebook/screens";
 import { parentScreens } from "@/app/parents/screens";
 import { onboardingScreens, studyScreens } from "@/app/study/screens";
+import { PlanKeeper } from "@/components/plan/plan-keeper";
 import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
 import { loadLater } from "@/components/ui/load-later";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
@@ -56,6 +57,7 @@ export function StudentRoot({ userId }: { userId: string }): ReactElement {
       <StudentFlow />
       <SaveFailureNotice />
       <ErrorBoundary fallback={null} resetKeys={[online]}>
+        <PlanKeeper />
         {settled && <BackgroundWork />}
       </ErrorBoundary>
     </AccountProvider>
