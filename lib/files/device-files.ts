@@ -14,12 +14,8 @@ export class DeviceFiles {
 
   /** Keeps a copy and queues its upload. Await it before writing the record that names the file. */
   async save(id: string, source: FileSource): Promise<void> {
-    try {
-      await this.parts.folder.write(id, source);
-      await this.uploads.add([id]);
-    } catch (error) {
-      throw saveError(error);
-    }
+    await this.keep(id, source);
+    await this.uploads.add([id]).catch(throwSaveError);
   }
 
   /** Resolves once the server has a file that this device saved. */
@@ -35,7 +31,7 @@ export class DeviceFiles {
   ): Promise<UploadedFile> {
     const uploaded = await this.parts.transport.upload(id, source, options);
     // The copy only spares a download, so a full device does without it.
-    await this.parts.folder.write(uploaded.id, source).catch(() => undefined);
+    await this.keep(uploaded.id, source).catch(() => undefined);
     return uploaded;
   }
 
@@ -69,9 +65,17 @@ export class DeviceFiles {
   }
 
   private async download(id: string): Promise<void> {
-    const source = await this.parts.transport.download(id);
-    await this.parts.folder.write(id, source).catch((error: unknown) => {
-      throw saveError(error);
-    });
+    await this.keep(id, await this.parts.transport.download(id));
   }
+
+  private keep(id: string, source: FileSource): Promise<void> {
+    const { replica, folder } = this.parts;
+    return replica
+      .whenOpen(() => folder.write(id, source))
+      .catch(throwSaveError);
+  }
+}
+
+function throwSaveError(cause: unknown): never {
+  throw saveError(cause);
 }

@@ -26,7 +26,7 @@ export function openFileFolder(userId: string): FileFolder {
       formats.find(({ type }) => type === source.type) ?? formats[0];
     folder.create({ intermediates: true, idempotent: true });
     // It gets its name only when whole, so that a crash or a full disk leaves no half picture.
-    const partial = new File(folder, `${newId()}.part`);
+    const partial = new File(Paths.cache, newId());
     try {
       if ("bytes" in source) partial.write(source.bytes);
       else await new File(source.uri).copy(partial);

@@ -65,6 +65,7 @@ export class Entries {
     revise: (entry: Entry | undefined, key: string) => Entry | undefined,
     { keep }: { keep: boolean },
   ): Promise<{ revised: Revised[]; error?: AppError }> {
+    if (keys.length === 0) return { revised: [] };
     const revised: (Revised & { stored?: Entry })[] = [];
     let error;
     try {

@@ -6,6 +6,7 @@ import { checkFormat } from "@/lib/store/format";
 import { takeTurns } from "@/lib/store/in-turn";
 import type { KeyValueStorage } from "@/lib/store/key-value";
 import { parseKey, recordKey, RECORDS } from "@/lib/store/keys";
+import { saveError } from "@/lib/store/save-error";
 import { type Records, Views } from "@/lib/store/views";
 import { AppError } from "@/shared/api/error";
 import { recordIdSchema } from "@/shared/sync/envelope";
@@ -59,35 +60,17 @@ export class Replica {
     }
     for (const [key, draft] of drafts) this.drafts.set(key, draft);
     this.views.show(drafts.map(([key, draft]) => [key, recordOf(key, draft)]));
+    this.saving.setState(({ count }) => ({ count: count + drafts.length }));
     return this.save();
   }
 
   /** Saves every change that is only in memory, earlier failures included. */
   save(): Promise<void> {
-    return this.whenOpen(async () => {
-      const drafts = new Map(this.drafts);
-      const keys = new Set([...this.entries.unsavedKeys(), ...drafts.keys()]);
-      if (keys.size === 0) return this.saving.setState({ error: null });
-      const { revised, error = null } = await this.entries.revise(
-        [...keys],
-        (entry, key) => {
-          const draft = drafts.get(key);
-          return draft ? stamp(draft, entry, this.newId()) : entry;
-        },
-        { keep: true },
-      );
-      for (const { key } of revised) {
-        if (this.drafts.get(key) === drafts.get(key)) this.drafts.delete(key);
-      }
-      const redated = revised.filter(
-        ({ key, entry }) =>
-          entry.updatedAt > (drafts.get(key)?.updatedAt ?? Infinity),
-      );
-      this.show(redated);
-      this.saving.setState(({ count }) => ({
-        error,
-        count: count + drafts.size,
-      }));
+    return this.inTurn(async () => {
+      const error = await this.open()
+        .then(() => this.saveDrafts())
+        .catch(saveError);
+      this.saving.setState({ error });
       if (error) throw error;
     });
   }
@@ -130,17 +113,38 @@ export class Replica {
 
   /** Runs a task on storage after those before it, and never on a store that cannot be used. */
   whenOpen<T>(task: () => Promise<T>): Promise<T> {
-    return this.inTurn(async () => {
-      if (this.state === "wiped") {
-        throw new AppError(0, "unauthorized", "The account was removed.");
-      }
-      if (this.state === "new") {
-        await checkFormat(this.storage);
-        await this.entries.loadOutbox();
-        this.state = "open";
-      }
-      return task();
-    });
+    return this.inTurn(() => this.open().then(task));
+  }
+
+  private async open(): Promise<void> {
+    if (this.state === "open") return;
+    if (this.state === "wiped") {
+      throw new AppError(0, "unauthorized", "The account was removed.");
+    }
+    await checkFormat(this.storage);
+    await this.entries.loadOutbox();
+    this.state = "open";
+  }
+
+  private async saveDrafts(): Promise<AppError | null> {
+    const drafts = new Map(this.drafts);
+    const { revised, error = null } = await this.entries.revise(
+      [...new Set([...this.entries.unsavedKeys(), ...drafts.keys()])],
+      (entry, key) => {
+        const draft = drafts.get(key);
+        return draft ? stamp(draft, entry, this.newId()) : entry;
+      },
+      { keep: true },
+    );
+    for (const { key } of revised) {
+      if (this.drafts.get(key) === drafts.get(key)) this.drafts.delete(key);
+    }
+    const redated = revised.filter(
+      ({ key, entry }) =>
+        entry.updatedAt > (drafts.get(key)?.updatedAt ?? Infinity),
+    );
+    this.show(redated);
+    return error;
   }
 
   private draftOf({ kind, id, fields }: UncheckedWrite): [string, Draft] {

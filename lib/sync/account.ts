@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 import { DeviceFiles } from "@/lib/files/device-files";
+import { tidyFiles } from "@/lib/files/tidy";
 import type { FileFolder, FileTransport } from "@/lib/files/types";
 import { UploadQueue, UPLOADS } from "@/lib/files/upload-queue";
 import { AccountCache } from "@/lib/store/cache";
@@ -32,11 +33,13 @@ export class Account {
   readonly cache: AccountCache;
   readonly sync: SyncEngine;
   readonly status: StoreApi<SyncStatus>;
+  private readonly clock: Clock;
   private readonly replica: Replica;
   private readonly uploads: UploadQueue;
 
   constructor(private readonly device: Device) {
     const clock = new Clock(device.now);
+    this.clock = clock;
     this.replica = new Replica(device.storage, clock, device.newId);
     const parts = { ...device, clock, replica: this.replica };
     this.uploads = new UploadQueue(parts);
@@ -75,6 +78,17 @@ export class Account {
     if (kind === "file") await this.uploads.drop(id);
     else await discardRefused(this.replica, recordKey(kind, id));
     await this.sync.run();
+  }
+
+  /** Only a device that has every record can tell which files are in use. */
+  async tidyFiles(): Promise<void> {
+    const { complete, problem } = this.status.getState();
+    if (!complete || problem) return;
+    const { replica, uploads, cache, device } = this;
+    await tidyFiles(
+      { replica, uploads, cache, folder: device.folder },
+      this.clock.now(),
+    );
   }
 
   /** Removes everything of the account from this device, unsent changes too. */

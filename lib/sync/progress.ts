@@ -1,12 +1,18 @@
 import type { KeyValueStorage } from "@/lib/store/key-value";
 import type { Stage } from "@/shared/sync/stages";
 
+/** What a new device has yet to fetch of all that was there when it came. */
+export interface Backfill {
+  stage: Stage;
+  after: number;
+  upTo?: number;
+}
+
 /** How far this device has read the account. */
 export interface Progress {
   /** Changes up to this revision have arrived, or are left to the backfill. */
   cursor: number;
-  /** What a new device has yet to fetch of all that was there when it came. */
-  backfill: { stage: Stage; after: number; upTo?: number } | null;
+  backfill: Backfill | null;
   clockOffset: number;
 }
 

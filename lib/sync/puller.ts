@@ -4,6 +4,7 @@ import type { KeyValueStorage } from "@/lib/store/key-value";
 import { recordKey } from "@/lib/store/keys";
 import type { Replica } from "@/lib/store/replica";
 import {
+  type Backfill,
   type Progress,
   readProgress,
   writeProgress,
@@ -51,9 +52,8 @@ export class Puller {
     }
   }
 
-  async backfillOnePage(): Promise<void> {
-    const { backfill } = this.current;
-    if (!backfill) return;
+  /** Returns the server's latest revision. */
+  async backfillOnePage(backfill: Backfill): Promise<number> {
     const { next, revision } = await this.pull(backfill);
     const { stage, upTo = revision } = backfill;
     if (backfill.upTo === undefined) {
@@ -66,6 +66,7 @@ export class Puller {
     await this.advance({
       backfill: nextStage ? { stage: nextStage, after: next ?? 0, upTo } : null,
     });
+    return revision;
   }
 
   /** If nobody else wrote in between, the device need not fetch back what it has just pushed. */

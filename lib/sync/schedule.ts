@@ -4,6 +4,8 @@ import type { Account } from "@/lib/sync/account";
 const AFTER_WRITE_MS = 500;
 const POLL_MS = 30_000;
 const FIRST_RETRY_MS = 2000;
+/** Housekeeping waits until the launch is well over. */
+const TIDY_AFTER_MS = 60_000;
 
 export interface Surroundings {
   isInForeground(): boolean;
@@ -46,9 +48,15 @@ export function keepInSync(
     }),
   ];
   void sync();
+  // If it fails, the next launch tries again.
+  const tidying = setTimeout(
+    () => account.tidyFiles().catch(() => undefined),
+    TIDY_AFTER_MS,
+  );
 
   return () => {
     isStopped = true;
+    clearTimeout(tidying);
     clearTimeout(timer);
     for (const stop of stoppers) stop?.();
   };

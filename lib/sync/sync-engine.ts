@@ -44,27 +44,32 @@ export class SyncEngine {
     await this.puller.open();
     await this.uploads.load();
     await this.parts.replica.save().catch(unlessSaveError);
-    await this.pushAll();
+    let revision = await this.pushAll();
     while (this.puller.current.backfill) {
-      await this.puller.backfillOnePage();
-      await this.pushAll();
+      revision = await this.puller.backfillOnePage(
+        this.puller.current.backfill,
+      );
+      revision = (await this.pushAll()) ?? revision;
     }
-    if (await this.noticeRestore(await this.puller.catchUp())) {
-      await this.exchange();
-    }
+    if (revision === this.puller.current.cursor) return;
+    const wasRestored = await this.noticeRestore(await this.puller.catchUp());
+    if (wasRestored) await this.exchange();
   }
 
-  private async pushAll(): Promise<void> {
+  /** Returns the server's latest revision, if there was anything to push. */
+  private async pushAll(): Promise<number | undefined> {
     const { replica, clock, transport } = this.parts;
+    let revision;
     for (;;) {
       const batch = await nextBatch(replica);
-      if (batch.length === 0) return;
+      if (batch.length === 0) return revision;
       const reply = await clock.learnFrom(() => transport.push(batch));
       await this.noticeRestore(reply.revisionBefore);
       await this.uploads.offer(reply.missingFileIds).catch(unlessSaveError);
       await settleBatch(replica, clock, batch, reply)
         .then(() => this.puller.skipOwnPush(reply))
         .catch(unlessSaveError);
+      revision = reply.revision;
     }
   }
 

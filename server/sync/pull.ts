@@ -3,9 +3,8 @@ import { recordHeads, records } from "@/drizzle/schema/sync";
 import type { Database } from "@/server/database/database";
 import { type Row, toEnvelope } from "@/server/sync/judge";
 import { syncLimits } from "@/shared/sync/envelope";
-import { kinds } from "@/shared/sync/kinds";
 import type { PullQuery, PullReply } from "@/shared/sync/routes";
-import { stageOf } from "@/shared/sync/stages";
+import { kindsOf } from "@/shared/sync/stages";
 
 type Page = {
   revision: number;
@@ -19,9 +18,7 @@ export async function pullRecords(
   { after, upTo = Number.MAX_SAFE_INTEGER, stage }: PullQuery,
   now: number,
 ): Promise<PullReply> {
-  const ofStage = stage
-    ? sql`and kind in ${Object.keys(kinds).filter((kind) => stageOf(kind) === stage)}`
-    : sql``;
+  const ofStage = stage ? sql`and kind in ${kindsOf(stage)}` : sql``;
   const result = await db.execute<Page>(sql`
     select revision::float8, (
       select json_agg(page order by revision) from (

@@ -1,14 +1,19 @@
 import { z } from "zod";
 import { mockKinds } from "@/shared/mocks/records";
 import { studyKinds } from "@/shared/study/records";
+import { kinds } from "@/shared/sync/kinds";
 
 /** A new device fetches an account in this order: what the plan needs, the notebooks' lists, then ink. */
 export const stageSchema = z.enum(["plan", "lists", "ink"]);
 export type Stage = z.infer<typeof stageSchema>;
 
-export function stageOf(kind: string): Stage {
+function stageOf(kind: string): Stage {
   if (kind in studyKinds || kind in mockKinds) return "plan";
   return kind === "inkBatch" ? "ink" : "lists";
+}
+
+export function kindsOf(stage: Stage): string[] {
+  return Object.keys(kinds).filter((kind) => stageOf(kind) === stage);
 }
 
 export function stageAfter(stage: Stage): Stage | undefined {
