@@ -9,8 +9,7 @@ import { parseKey, recordKey, RECORDS } from "@/lib/store/keys";
 import { saveError } from "@/lib/store/save-error";
 import { type Records, Views } from "@/lib/store/views";
 import { AppError } from "@/shared/api/error";
-import { recordIdSchema } from "@/shared/sync/envelope";
-import { checkFields } from "@/shared/sync/kinds";
+import { checkFields, checkId } from "@/shared/sync/kinds";
 import { sameVersion } from "@/shared/sync/version";
 
 interface UncheckedWrite {
@@ -148,15 +147,12 @@ export class Replica {
   }
 
   private draftOf({ kind, id, fields }: UncheckedWrite): [string, Draft] {
-    if (!recordIdSchema.safeParse(id).success) {
-      throw new AppError(400, "invalid_input", `Invalid ${kind} id "${id}".`);
-    }
     const draft = {
       fields: fields === null ? null : checkFields(kind, fields),
       updatedAt: this.clock.now(),
       deviceTime: this.clock.deviceTime(),
     };
-    return [recordKey(kind, id), draft];
+    return [recordKey(kind, checkId(id)), draft];
   }
 
   private withDrafts(prefix: string, entries: Map<string, Entry>): Records {

@@ -1,5 +1,11 @@
 import type { Context, Feature } from "@/server/feature";
 import { implement } from "@/server/http/implement";
+import { mockExamHandlers } from "@/server/sync/documents/mock-exam";
+import {
+  mistakeItemHandlers,
+  notebookPageHandlers,
+} from "@/server/sync/documents/notebooks";
+import { studyHandlers } from "@/server/sync/documents/study";
 import { pullRecords } from "@/server/sync/pull";
 import { pushRecords } from "@/server/sync/push";
 import { syncLimits } from "@/shared/sync/envelope";
@@ -17,6 +23,10 @@ export function syncFeature({ db }: Context): Feature {
       implement(syncRoutes.pull, ({ user, query }) =>
         pullRecords(db, user.id, query, Date.now()),
       ),
+      ...studyHandlers(db),
+      ...mockExamHandlers(db),
+      ...notebookPageHandlers(db),
+      ...mistakeItemHandlers(db),
     ],
   };
 }

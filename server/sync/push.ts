@@ -6,9 +6,10 @@ import type { Envelope } from "@/shared/sync/envelope";
 import type { PushReply } from "@/shared/sync/routes";
 
 type Head = typeof recordHeads.$inferSelect;
+type Named = Pick<Envelope, "kind" | "id">;
 type NewRow = Row & { revision: number; fileIds: string[] | null };
 
-function nameOf({ kind, id }: Row | Envelope): string {
+export function nameOf({ kind, id }: Named): string {
   return `${kind}/${id}`;
 }
 
@@ -78,10 +79,11 @@ async function lockHead(
   return head!;
 }
 
-async function currentRows(
+/** The stored rows of these records, tombstones included, by `nameOf`. */
+export async function currentRows(
   tx: Database,
   userId: string,
-  pushed: Envelope[],
+  pushed: Named[],
 ): Promise<Map<string, Row>> {
   const names = JSON.stringify(pushed.map(({ kind, id }) => ({ kind, id })));
   // The limit makes it one index look-up a record, however the planner misjudges a large account.

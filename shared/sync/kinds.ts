@@ -4,7 +4,7 @@ import { mistakeKinds } from "@/shared/mistakes/records";
 import { mockKinds } from "@/shared/mocks/records";
 import { notebookKinds } from "@/shared/notebook/records";
 import { studyKinds } from "@/shared/study/records";
-import { syncLimits } from "@/shared/sync/envelope";
+import { recordIdSchema, syncLimits } from "@/shared/sync/envelope";
 
 export const kinds = {
   ...studyKinds,
@@ -44,4 +44,9 @@ export function checkFields(
     throw new AppError(413, "too_large", `The ${kind} is over 256 kB.`);
   }
   return result.data;
+}
+
+export function checkId(id: string): string {
+  if (recordIdSchema.safeParse(id).success) return id;
+  throw new AppError(400, "invalid_input", `Invalid record id "${id}".`);
 }
