@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm";
 import { recordHeads, records } from "@/drizzle/schema/sync";
 import type { Database } from "@/server/database/database";
 import { judge, type Row } from "@/server/sync/judge";
+import { missingFiles } from "@/server/sync/missing-files";
 import type { Envelope } from "@/shared/sync/envelope";
 import type { PushReply } from "@/shared/sync/routes";
 
@@ -58,7 +59,7 @@ export function pushRecords(
     if (changed.size > 0) await save(tx, head, [...changed.values()]);
     return {
       outcomes,
-      missingFileIds: [],
+      missingFileIds: await missingFiles(tx, userId, [...namedFiles]),
       revisionBefore: before.revision,
       revision: changed.size > 0 ? head.revision : before.revision,
       serverTime: now,

@@ -47,7 +47,7 @@ export class MemoryStorage implements KeyValueStorage {
   }
 }
 
-function bytesOf(source: FileSource): Uint8Array {
+export function bytesOf(source: FileSource): Uint8Array {
   if ("bytes" in source) return source.bytes;
   throw new Error("A device in memory takes files as bytes.");
 }

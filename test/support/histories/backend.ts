@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { users } from "@/drizzle/schema/auth";
-import type { FileSource } from "@/lib/files/types";
 import type { Device } from "@/lib/sync/account";
 import type { Database } from "@/server/database/database";
+import { imageFile } from "@/server/files/new-file";
+import { readFileContent, saveFile } from "@/server/files/store";
 import { pullRecords } from "@/server/sync/pull";
 import { pushRecords } from "@/server/sync/push";
-import { AppError } from "@/shared/api/error";
 import { syncRoutes } from "@/shared/sync/routes";
+import { bytesOf } from "@/test/support/device";
 
 export interface Backend {
   /** The true time, which the history moves. */
@@ -16,13 +17,12 @@ export interface Backend {
   removeAccount(): Promise<unknown>;
 }
 
-/** The server's sync code and database for one new account, without HTTP. Files' bytes are kept in memory. */
+/** The server's sync code and database for one new account, without HTTP and image decoding. */
 export async function openBackend(db: Database): Promise<Backend> {
   const id = randomUUID();
   await db
     .insert(users)
     .values({ id, email: `${id}@example.com`, passwordHash: "" });
-  const contents = new Map<string, FileSource>();
 
   const backend: Backend = {
     now: Date.UTC(2027, 0, 4),
@@ -35,14 +35,20 @@ export async function openBackend(db: Database): Promise<Backend> {
         return pushRecords(db, id, backend.now, () => body.records);
       },
       pull: (query) => pullRecords(db, id, query, backend.now),
-      async upload(fileId, source) {
-        contents.set(fileId, source);
-        return { id: fileId, type: "image", pages: 1 };
-      },
+      upload: (fileId, source) =>
+        saveFile(
+          db,
+          id,
+          fileId,
+          imageFile({
+            jpeg: Buffer.from(bytesOf(source)),
+            width: 1,
+            height: 1,
+          }),
+        ),
       async download(fileId) {
-        const source = contents.get(fileId);
-        if (!source) throw new AppError(404, "not_found", `No file ${fileId}`);
-        return source;
+        const { content } = await readFileContent(db, id, fileId);
+        return { bytes: content, type: "image/jpeg" };
       },
     },
   };
