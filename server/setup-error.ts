@@ -2,3 +2,5 @@
 export class SetupError extends Error {
   override name = "SetupError";
 }
+
+export class DataDirInUse extends SetupError {}

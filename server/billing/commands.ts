@@ -27,7 +27,7 @@ export const grantCommand = new Command("grant")
     parseDays,
   )
   .action(async (email: string, { days }: { days: number }) => {
-    const { grant } = await import("@/server/billing/grant-command");
+    const { grant } = await import("@/server/billing/grant");
     const { premium, expiresAt } = await grant(process.env, email, days);
     console.log(
       premium

@@ -1,8 +1,16 @@
 import { randomUUID } from "node:crypto";
 import dayjs from "dayjs";
 import { Webhook } from "standardwebhooks";
-import type { MembershipEvent } from "@/server/billing/web-membership";
-import type { WebhookAddress } from "@/server/billing/webhook-address";
+import {
+  applyMembershipEvent,
+  type MembershipEvent,
+} from "@/server/billing/web-membership";
+import { runOnData, type LocalAccess } from "@/server/local-access";
+import {
+  readSettings,
+  settingsSchema,
+  type Environment,
+} from "@/server/settings";
 import { AppError } from "@/shared/api/error";
 import { billingRoutes, type Entitlement } from "@/shared/billing/routes";
 
@@ -25,7 +33,7 @@ export function grantEvent(
 
 /** Grants a membership through a running server's webhook. */
 export async function grantMembership(
-  { url, secret }: WebhookAddress,
+  { url, secret }: LocalAccess,
   email: string,
   days: number,
 ): Promise<Entitlement> {
@@ -46,4 +54,16 @@ export async function grantMembership(
   const reply = await response.json();
   if (response.ok) return reply;
   throw new AppError(response.status, reply.error.code, reply.error.message);
+}
+
+export function grant(
+  env: Environment,
+  email: string,
+  days: number,
+): Promise<Entitlement> {
+  const now = new Date();
+  return runOnData(readSettings(settingsSchema, env), "grant", {
+    direct: (db) => applyMembershipEvent(db, grantEvent(email, days, now), now),
+    throughServer: (access) => grantMembership(access, email, days),
+  });
 }

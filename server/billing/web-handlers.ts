@@ -4,10 +4,10 @@ import express, { type Request } from "express";
 import { Webhook } from "standardwebhooks";
 import { billingSettings } from "@/server/billing/settings";
 import { applyMembershipEvent } from "@/server/billing/web-membership";
-import { saveWebhookAddress } from "@/server/billing/webhook-address";
 import type { Context, Feature } from "@/server/feature";
 import { implement } from "@/server/http/implement";
 import { parseInput } from "@/server/http/router";
+import { publishAccess } from "@/server/local-access";
 import { readSettings } from "@/server/settings";
 import { AppError } from "@/shared/api/error";
 import { billingRoutes } from "@/shared/billing/routes";
@@ -34,12 +34,8 @@ function signedContent(webhook: Webhook, req: Request): unknown {
   }
 }
 
-export function webMembershipFeature({
-  db,
-  env,
-  settings,
-  localUrl,
-}: Context): Feature {
+export function webMembershipFeature(context: Context): Feature {
+  const { db, env } = context;
   const secret =
     readSettings(billingSettings, env).MEMBERSHIP_SECRET ??
     `whsec_${randomBytes(32).toString("base64")}`;
@@ -55,12 +51,6 @@ export function webMembershipFeature({
         );
       }),
     ],
-    async start() {
-      if (!settings.DATABASE_URL)
-        await saveWebhookAddress(settings.DATA_DIR, {
-          url: localUrl(),
-          secret,
-        });
-    },
+    start: () => publishAccess(context, "grant", secret),
   };
 }

@@ -1,9 +1,9 @@
 import { mkdir, open } from "node:fs/promises";
 import { join } from "node:path";
 import { tryLock } from "fs-native-extensions";
-import { SetupError } from "@/server/setup-error";
+import { DataDirInUse, SetupError } from "@/server/setup-error";
 
-export class DataDirInUse extends SetupError {}
+export { DataDirInUse };
 
 /**
  * Two processes on one embedded database would silently lose rows.

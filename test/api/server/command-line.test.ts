@@ -1,10 +1,12 @@
 import { existsSync, statSync } from "node:fs";
+import { createServer } from "node:http";
 import { join } from "node:path";
-import { afterAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
 import { createApiClient } from "@/dev/api-client";
 import { mailboxRoutes } from "@/dev/mail/handlers";
 import { sandboxStoreRoutes } from "@/dev/store/routes";
 import manifest from "@/package.json" with { type: "json" };
+import { drain, listen } from "@/server/http/listen";
 import { authRoutes } from "@/shared/auth/routes";
 import { billingRoutes } from "@/shared/billing/routes";
 import { buildCommandLine } from "@/test/support/command-line";
@@ -12,6 +14,8 @@ import { signUpAt } from "@/test/support/accounts";
 
 const sorudas = await buildCommandLine();
 afterAll(sorudas.remove);
+// The first start creates the database, which is slow on a busy machine.
+beforeAll(async () => void (await (await sorudas.serve({})).kill("SIGTERM")));
 
 test("--help lists the commands and settings, and --version the release", async () => {
   expect((await sorudas.run(["--help"])).stdout).toMatch(
@@ -48,21 +52,12 @@ test.each([
   });
 });
 
-test("serve keeps its folder and port to itself, stops cleanly, and has its data after a restart", async () => {
+test("serve keeps its folder to itself, stops cleanly, and has its data after a restart", async () => {
   const first = await sorudas.serve({});
   const { token, user } = await signUpAt(first.url, "student");
   expect(await sorudas.run(["serve"])).toMatchObject({
     code: 1,
     stderr: expect.stringContaining("Another Sorudaş server is using"),
-  });
-  expect(
-    await sorudas.run(["serve"], {
-      DATA_DIR: join(sorudas.folder, "other"),
-      PORT: new URL(first.url).port,
-    }),
-  ).toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining("Cannot listen on HOST 127.0.0.1"),
   });
   expect(await first.kill("SIGTERM")).toBe(0);
 
@@ -78,6 +73,18 @@ test("serve keeps its folder and port to itself, stops cleanly, and has its data
     await createApiClient(third.url, later.token).call(authRoutes.me),
   ).toEqual(later.user);
   expect(await third.kill("SIGINT")).toBe(0);
+});
+
+test("serve says so when its port is taken", async ({ onTestFinished }) => {
+  const other = createServer();
+  const { port } = new URL(await listen(other, "127.0.0.1", 0));
+  onTestFinished(() => drain(other));
+  expect(await sorudas.run(["serve"], { PORT: port })).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining(
+      `Cannot listen on HOST 127.0.0.1, PORT ${port}`,
+    ),
+  });
 });
 
 test("serve has no sandbox store and no mailbox", async () => {
@@ -105,9 +112,9 @@ test("grant gives and ends a web membership, whether or not the server is runnin
     code: 1,
     stderr: "No account has the address nobody@example.com.\n",
   });
-  expect(statSync(join(sorudas.folder, "data/webhook.json")).mode & 0o077).toBe(
-    0,
-  );
+  expect(
+    statSync(join(sorudas.folder, "data/grant-key.json")).mode & 0o077,
+  ).toBe(0);
 
   await server.kill("SIGTERM");
   expect(
