@@ -1,14 +1,13 @@
 import { type Box, overlapArea } from "@/shared/geometry/box";
 import type { PrintedWord } from "@/shared/pages/findings";
+import { intoRows } from "@/shared/pages/rows";
 
-/** The text of the words that lie mostly inside the box, in the layer's order, line by line. */
+/** The words that lie mostly inside the box, as they stand on the page; a layer's own order can differ. */
 export function textWithin(words: PrintedWord[], box: Box): string {
-  return words
-    .filter((word) => overlapArea(word, box) > (word.w * word.h) / 2)
-    .map((word, index, inside) => {
-      const previous = inside[index - 1];
-      if (!previous) return word.text;
-      return (word.y > previous.y + previous.h ? "\n" : " ") + word.text;
-    })
-    .join("");
+  const inside = words.filter(
+    (word) => overlapArea(word, box) > (word.w * word.h) / 2,
+  );
+  return intoRows(inside)
+    .map((row) => row.map(({ text }) => text).join(" "))
+    .join("\n");
 }
