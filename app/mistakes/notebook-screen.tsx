@@ -1,6 +1,40 @@
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { MistakeTabs } from "@/app/mistakes/screens";
+import type { ScreenProps } from "@/app/navigation/screen-table";
+import { MistakeList } from "@/components/mistakes/mistake-list";
+import { ShareCard } from "@/components/mistakes/share-card";
+import { PageList } from "@/components/notebook/page-list";
+import { Screen } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
+import { TabHeader } from "@/components/ui/top-bar";
 
-export function NotebookScreen(): ReactElement {
-  return <LoadingScreen />;
+const parts = ["mistakes", "pages"] as const;
+
+export function NotebookScreen({
+  route,
+}: ScreenProps<MistakeTabs, "Notebook">): ReactElement {
+  const { t } = useTranslation("mistakes");
+  const navigation = useNavigation<NavigationProp<MistakeTabs, "Notebook">>();
+  const part = route.params?.show === "pages" ? "pages" : "mistakes";
+  const partSwitch = (
+    <View className="w-3/5 max-w-72">
+      <Segmented
+        label={t("tab.title")}
+        options={parts.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        value={part}
+        onChange={(show) => navigation.setParams({ show })}
+      />
+    </View>
+  );
+  return (
+    <Screen
+      scroll={false}
+      header={<TabHeader title={t("tab.title")} action={partSwitch} />}
+    >
+      {part === "pages" ? <PageList /> : <MistakeList lead={<ShareCard />} />}
+    </Screen>
+  );
 }

@@ -1,6 +1,9 @@
 import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import type { RoundScope } from "@/shared/mistakes/round";
 
-export type MistakeTabs = { Notebook: undefined };
+export type MistakeTabs = {
+  Notebook: { show?: "mistakes" | "pages" } | undefined;
+};
 export const mistakeTabs: ScreenTable<MistakeTabs> = {
   Notebook: {
     link: "notebook",
@@ -10,5 +13,37 @@ export const mistakeTabs: ScreenTable<MistakeTabs> = {
   },
 };
 
-export type MistakeParams = Record<never, never>;
-export const mistakeScreens: ScreenTable<MistakeParams> = {};
+export type MistakeParams = {
+  Mistakes: { subjectId?: string; topicId?: string } | undefined;
+  Mistake: { mistakeId: string };
+  MistakePicture: { mistakeId: string; tool?: "zoom" | "cover" };
+  SolveAgain: RoundScope | undefined;
+};
+export const mistakeScreens: ScreenTable<MistakeParams> = {
+  Mistakes: {
+    link: "mistakes",
+    component: lazyScreen(
+      async () => (await import("./mistakes-screen")).MistakesScreen,
+    ),
+  },
+  Mistake: {
+    link: "mistakes/:mistakeId",
+    component: lazyScreen(
+      async () => (await import("./mistake-screen")).MistakeScreen,
+    ),
+  },
+  MistakePicture: {
+    link: "mistakes/:mistakeId/picture",
+    component: lazyScreen(
+      async () => (await import("./picture-screen")).PictureScreen,
+    ),
+    options: { fullScreenGestureEnabled: false },
+  },
+  SolveAgain: {
+    link: "solve",
+    component: lazyScreen(
+      async () => (await import("./solve-screen")).SolveScreen,
+    ),
+    options: { fullScreenGestureEnabled: false },
+  },
+};

@@ -5,6 +5,7 @@ import type { Account } from "@/lib/sync/account";
 import { joinMistakes, type Mistake } from "@/shared/mistakes/mistake";
 import { isCut } from "@/shared/mistakes/picture";
 import { summarize } from "@/shared/mistakes/summary";
+import { PROFILE_ID } from "@/shared/study/records";
 import { addDays, type Day } from "@/shared/time/day";
 
 /** In a backlog, stands for every group. No id can be this. */
@@ -15,9 +16,11 @@ const MOST_GROUPS = 100;
 /** Brings the saved counts up to date, reading only the groups that changed. */
 export async function countMistakes(
   account: Account,
-  examDate: Day,
   today: Day,
 ): Promise<void> {
+  const profile = await account.store.get("profile", PROFILE_ID);
+  if (!profile) return;
+  const { examDate } = profile;
   const ledger = ledgerOf(account);
   const saved = await ledger.loadTallies();
   const { groups, settle } = await ledger.toCount.take();

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { TopBar } from "@/components/ui/top-bar";
+
+export function MissingMistake({
+  isLoading,
+}: {
+  isLoading: boolean;
+}): ReactElement {
+  const { t } = useTranslation("mistakes");
+  return (
+    <Screen header={<TopBar title={t("question")} />}>
+      {isLoading ? (
+        <SkeletonList />
+      ) : (
+        <EmptyState
+          icon="delete-outline"
+          title={t("item.goneTitle")}
+          message={t("item.goneMessage")}
+        />
+      )}
+    </Screen>
+  );
+}

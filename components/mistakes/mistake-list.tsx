@@ -1,0 +1,142 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList, type ListRenderItem } from "@shopify/flash-list";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { FilterBar } from "@/components/mistakes/filter-bar";
+import { ListActions } from "@/components/mistakes/list-actions";
+import { MistakeCard } from "@/components/mistakes/mistake-card";
+import { SelectionBar } from "@/components/mistakes/selection-bar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SkeletonList } from "@/components/ui/skeleton";
+import { useMistakes } from "@/hooks/mistakes/use-mistakes";
+import { useSelection } from "@/hooks/mistakes/use-selection";
+import { useCapturePage } from "@/hooks/notebook/use-capture-page";
+import { useToday } from "@/hooks/study/use-today";
+import { filterMistakes, type MistakeFilter } from "@/shared/mistakes/filter";
+import type { Mistake } from "@/shared/mistakes/mistake";
+
+const TWO_COLUMNS_FROM = 600;
+/** New mistakes come in at the top, and should be seen there. */
+const FREE_SCROLL = { disabled: true };
+const GUTTER = { paddingHorizontal: 10, paddingBottom: 24 };
+
+interface MistakeListProps {
+  opensOn?: MistakeFilter;
+  /** Shown above the filters. */
+  lead?: ReactNode;
+}
+
+export function MistakeList(props: MistakeListProps): ReactElement {
+  const { t } = useTranslation("mistakes");
+  const capturePage = useCapturePage();
+  const mistakes = useMistakes();
+  if (!mistakes) return <SkeletonList className="p-4" />;
+  if (mistakes.length > 0)
+    return <FilteredList {...props} mistakes={mistakes} />;
+  return (
+    <EmptyState
+      icon="content-cut"
+      title={t("list.emptyTitle")}
+      message={t("list.emptyMessage")}
+      action={{
+        label: t("list.emptyAction"),
+        icon: "photo-camera",
+        onPress: capturePage,
+      }}
+    />
+  );
+}
+
+function FilteredList({
+  mistakes,
+  opensOn = {},
+  lead,
+}: MistakeListProps & { mistakes: readonly Mistake[] }): ReactElement {
+  const { t } = useTranslation("mistakes");
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const today = useToday();
+  const selection = useSelection();
+  const [filter, setFilter] = useState(opensOn);
+  const settledFilter = useDeferredValue(filter);
+  const shown = useMemo(
+    () => filterMistakes(mistakes, settledFilter, today),
+    [mistakes, settledFilter, today],
+  );
+
+  const { ids, toggle } = selection;
+  const open = useCallback(
+    (mistakeId: string) => navigation.navigate("Mistake", { mistakeId }),
+    [navigation],
+  );
+  const renderItem = useCallback<ListRenderItem<Mistake>>(
+    ({ item }) => (
+      <View className="px-1.5 pb-3">
+        <MistakeCard
+          mistake={item}
+          today={today}
+          selected={ids?.has(item.id)}
+          onPress={ids ? toggle : open}
+          onLongPress={toggle}
+        />
+      </View>
+    ),
+    [today, ids, toggle, open],
+  );
+
+  return (
+    <>
+      {ids && <SelectionBar shown={shown} selection={selection} />}
+      <FlashList
+        data={shown}
+        renderItem={renderItem}
+        keyExtractor={idOf}
+        numColumns={width < TWO_COLUMNS_FROM ? 1 : 2}
+        maintainVisibleContentPosition={FREE_SCROLL}
+        contentContainerStyle={GUTTER}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View className="px-1.5 pt-3">
+            {!!lead && <View className="pb-3">{lead}</View>}
+            <FilterBar
+              mistakes={mistakes}
+              filter={filter}
+              onChange={setFilter}
+            />
+            {!ids && shown.length > 0 && (
+              <ListActions
+                shown={shown}
+                filter={filter}
+                onSelect={() => selection.select([])}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title={t("list.noMatchTitle")}
+            message={t("list.noMatchMessage")}
+            action={{
+              label: t("list.clearFilters"),
+              variant: "secondary",
+              onPress: () => setFilter({}),
+            }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+function idOf({ id }: Mistake): string {
+  return id;
+}

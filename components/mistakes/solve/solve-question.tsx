@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { QuestionView } from "@/components/mistakes/question-view";
+import { AnswerPanel } from "@/components/mistakes/solve/answer-panel";
+import { Debrief } from "@/components/mistakes/solve/debrief";
+import { SelfGrading } from "@/components/mistakes/solve/self-grading";
+import { ScratchPad } from "@/components/notebook/scratch-pad";
+import { Button } from "@/components/ui/button";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Screen } from "@/components/ui/screen";
+import { TopBar } from "@/components/ui/top-bar";
+import type { Round } from "@/hooks/mistakes/use-round";
+import type { Mistake } from "@/shared/mistakes/mistake";
+
+/** One question with room to write. Its notes and answer stay hidden until the student has answered. */
+export function SolveQuestion({
+  mistake,
+  round,
+}: {
+  mistake: Mistake;
+  round: Round;
+}): ReactElement {
+  const { t } = useTranslation("mistakes");
+  // Saving the answer while grading oneself must not turn this into a question to pick from.
+  const [isSelfGraded] = useState(mistake.answer === null);
+  const [isChecking, setChecking] = useState(false);
+  const given = round.answers.find(({ mistakeId }) => mistakeId === mistake.id);
+  const progress = t("solve.progress", {
+    number: round.position + 1,
+    total: round.total,
+  });
+
+  function footer(): ReactElement {
+    if (!isSelfGraded)
+      return <AnswerPanel mistake={mistake} round={round} given={given} />;
+    if (isChecking) return <SelfGrading mistake={mistake} round={round} />;
+    return (
+      <Button label={t("solve.check")} onPress={() => setChecking(true)} />
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      className="gap-3 px-4 pt-3"
+      footer={footer()}
+      header={
+        <TopBar
+          title={t("solve.title")}
+          caption={progress}
+          onBack={round.answers.length > 0 ? round.finish : undefined}
+          action={
+            !given && (
+              <Button
+                compact
+                variant="plain"
+                label={t("solve.skip")}
+                onPress={round.next}
+              />
+            )
+          }
+        />
+      }
+    >
+      <ProgressBar
+        label={progress}
+        value={(round.position + (given ? 1 : 0)) / round.total}
+      />
+      <ScrollView className="shrink grow-0" contentContainerClassName="gap-4">
+        {(given || isChecking) && (
+          <Debrief mistake={mistake} wasMissed={given?.correct === false} />
+        )}
+        <QuestionView mistake={mistake} />
+      </ScrollView>
+      <View
+        className="grow overflow-hidden rounded-2xl border border-border"
+        style={{ minHeight: given || isChecking ? 56 : 130 }}
+      >
+        <ScratchPad />
+      </View>
+    </Screen>
+  );
+}
