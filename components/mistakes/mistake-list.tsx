@@ -18,7 +18,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useMistakes } from "@/hooks/mistakes/use-mistakes";
 import { useSelection } from "@/hooks/mistakes/use-selection";
-import { useCapturePage } from "@/hooks/notebook/use-capture-page";
+import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useToday } from "@/hooks/study/use-today";
 import { filterMistakes, type MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";
@@ -36,7 +36,7 @@ interface MistakeListProps {
 
 export function MistakeList(props: MistakeListProps): ReactElement {
   const { t } = useTranslation("mistakes");
-  const capturePage = useCapturePage();
+  const newPage = useNewPage();
   const mistakes = useMistakes();
   if (!mistakes) return <SkeletonList className="p-4" />;
   if (mistakes.length > 0)
@@ -49,7 +49,8 @@ export function MistakeList(props: MistakeListProps): ReactElement {
       action={{
         label: t("list.emptyAction"),
         icon: "photo-camera",
-        onPress: capturePage,
+        busy: newPage.busyWith !== null,
+        onPress: () => newPage.open("camera"),
       }}
     />
   );
