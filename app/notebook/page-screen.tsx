@@ -46,7 +46,7 @@ function OpenPage({
       <PageCanvas
         session={session}
         content={{ ...content, questions }}
-        isMarking={tool === "mark"}
+        tool={tool}
         coveredHeight={TALLEST_PANEL}
       />
       <ToolPanel

@@ -1,4 +1,15 @@
-import type { ScreenTable } from "@/app/navigation/screen-table";
+import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
 
-export type NotebookParams = Record<never, never>;
-export const notebookScreens: ScreenTable<NotebookParams> = {};
+export type NotebookParams = {
+  Page: { pageId: string; questionId?: string };
+};
+
+export const notebookScreens: ScreenTable<NotebookParams> = {
+  Page: {
+    link: "pages/:pageId",
+    options: { fullScreenGestureEnabled: false },
+    component: lazyScreen(
+      async () => (await import("@/app/notebook/page-screen")).PageScreen,
+    ),
+  },
+};
