@@ -37,15 +37,15 @@ export class Ledger {
 
   /** Notes every change from now on. Returns a function that stops it. */
   watch(): () => void {
-    const { store, status } = this.account;
-    return store.watch((changes) => {
+    void this.loadTallies();
+    return this.account.store.watch((changes) => {
       const groups = (concerns: (kind: string) => boolean): string[] =>
         changes
           .filter(({ kind }) => concerns(kind))
           .map(({ id }) => groupOf(id));
       this.toCount.add(groups((kind) => kind in mistakeKinds));
-      // A first sync brings every page at once. Counting finds the few with crops left to cut.
-      if (status.getState().complete)
+      // Before the first count, a first sync brings every page. That count finds the few left to cut.
+      if (this.tallies.getState() !== null)
         this.toCut.add(groups((kind) => PAGE_KINDS.includes(kind)));
     });
   }
