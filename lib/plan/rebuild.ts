@@ -1,14 +1,21 @@
 import type { RecordStore, Write } from "@/lib/store/record-store";
-import { activePlan, agendaOf, type WeekRecords } from "@/shared/plan/agenda";
+import {
+  activePlan,
+  agendaOf,
+  type AgendaTask,
+  type WeekRecords,
+} from "@/shared/plan/agenda";
 import { basisOf, hasSameAims } from "@/shared/plan/basis";
+import { budgetOn } from "@/shared/plan/calendar";
 import { planWeek, type StartedDay } from "@/shared/plan/plan-week";
 import type { PlanInput } from "@/shared/plan/student";
 import { idInWeek } from "@/shared/study/ids";
 import { finishedTopicIds } from "@/shared/study/progress";
+import { totalMinutes } from "@/shared/study/totals";
 import { weekStartOf } from "@/shared/time/day";
 
 /** What a plan is built from, with this week's plans and tasks. */
-export type PlanState = PlanInput & WeekRecords;
+export type PlanState = Omit<PlanInput, "logs"> & WeekRecords;
 
 export interface Rebuild {
   now: Date;
@@ -23,6 +30,7 @@ export function isOutOfDate(state: PlanState): boolean {
   return (
     plan?.from !== state.today ||
     plan.basis !== basisOf(state) ||
+    isOverfull(state) ||
     // Another device's plan can win a task that both plans hold.
     state.tasks.filter(({ planId }) => planId === plan.id).length <
       (plan.taskCount ?? 0)
@@ -80,20 +88,31 @@ export function planWrites(
   ];
 }
 
-/** A day that is under way is not reshuffled under the student's hands. */
-function startedDay(state: PlanState, afresh: boolean): StartedDay {
+function todaysTasks(state: PlanState): AgendaTask[] {
   const logs = state.logs.filter(({ task }) => task?.date === state.today);
-  const tasks = agendaOf({ ...state, logs }).filter(
+  return agendaOf({ ...state, logs }).filter(
     ({ date }) => date === state.today,
   );
+}
+
+/** Ticks from another device's plan come on top of this one's tasks. */
+function isOverfull(state: PlanState): boolean {
+  const tasks = todaysTasks(state);
+  return (
+    tasks.some(({ done }) => !done) &&
+    totalMinutes(tasks) > budgetOn(state.profile, state.today)
+  );
+}
+
+/** A day that is under way is not reshuffled under the student's hands. */
+function startedDay(state: PlanState, afresh: boolean): StartedDay {
+  const tasks = todaysTasks(state);
+  const done = tasks.filter((task) => task.done);
   const keeps =
     !afresh &&
-    logs.length > 0 &&
+    done.length > 0 &&
     hasSameAims(activePlan(state.plans)?.basis, state);
-  return {
-    done: tasks.filter(({ done }) => done),
-    pending: keeps ? tasks.filter(({ done }) => !done) : [],
-  };
+  return { done, pending: keeps ? tasks.filter((task) => !task.done) : [] };
 }
 
 function supersede(plans: WeekRecords["plans"]): Write[] {

@@ -8,6 +8,7 @@ import { type SubjectQueue, subjectsByTurn } from "./subject-queues";
 /** The minutes from which a day takes a second subject, a third, and so on. */
 const ANOTHER_SUBJECT_FROM = [60, 120, 200, 300, 480];
 const MIXED_DAY_MINUTES = 90;
+const TWO_BLOCKS = 2 * SHORTEST_BLOCK;
 const LONGEST_STUB = 30;
 const PULL_LASTS_DAYS = 7;
 
@@ -57,12 +58,16 @@ export function addPulledTopics(sheet: DaySheet): void {
   }
 }
 
+/** What a day must keep for lessons, to hold two subjects if it is long enough for them. */
+export function minutesToMix({ budget }: DaySheet): number {
+  return budget >= MIXED_DAY_MINUTES ? TWO_BLOCKS : 0;
+}
+
 function subjectCount({ room, budget }: DaySheet): number {
   const count =
     1 + ANOTHER_SUBJECT_FROM.filter((minutes) => room >= minutes).length;
-  const fewest =
-    budget >= MIXED_DAY_MINUTES && room >= 2 * SHORTEST_BLOCK ? 2 : 1;
-  return Math.max(count, fewest);
+  const mixes = budget >= MIXED_DAY_MINUTES && room >= TWO_BLOCKS;
+  return Math.max(count, mixes ? 2 : 1);
 }
 
 function addSitting(

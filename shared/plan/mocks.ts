@@ -1,11 +1,13 @@
 import type { Paper } from "@/shared/syllabus/types";
 import { fitBlock, LONGEST_BLOCK, SHORTEST_BLOCK, tidyMinutes } from "./blocks";
 import { allowsMock } from "./calendar";
+import type { Lesson } from "./course";
 import type { DaySheet } from "./day-sheet";
 import { emphasisOn, type Student } from "./student";
 import { activityOf } from "./task";
 
 const REVIEW_SHARE = 1 / 3;
+const BEGUN_SHARE = 1 / 3;
 const MOST_SECTIONS_A_DAY = 2;
 const DAYS_BETWEEN_WHOLE_PAPERS = 4;
 
@@ -67,6 +69,7 @@ function nextMock(sheet: DaySheet, room: number): Mock | undefined {
   const need = ({ id, worth }: Mock): number =>
     student.ledger.daysUncovered(id, day) * worth;
   return student.track.papers
+    .filter((paper, index) => index === 0 || isBegun(student, paper))
     .flatMap((paper) =>
       paper.durationMinutes <= room &&
       student.ledger.daysUncovered(paper.id, day) >= DAYS_BETWEEN_WHOLE_PAPERS
@@ -75,6 +78,27 @@ function nextMock(sheet: DaySheet, room: number): Mock | undefined {
     )
     .filter(({ id }) => !sheet.holds(id))
     .sort((a, b) => need(b) - need(a))[0];
+}
+
+/** A second paper is worth sitting once the student has learned a fair part of it. */
+function isBegun(
+  { course, unfinished, ledger }: Student,
+  paper: Paper,
+): boolean {
+  const subjectIds = new Set(
+    paper.sections.flatMap(({ parts }) =>
+      parts.map(({ subjectId }) => subjectId),
+    ),
+  );
+  const isOnPaper = ({ subjectId }: Lesson): boolean =>
+    subjectIds.has(subjectId);
+  const toLearn = unfinished.filter(
+    (lesson) => isOnPaper(lesson) && ledger.isLearning(lesson.topicId),
+  );
+  return (
+    toLearn.length <=
+    [...course.lessons.values()].filter(isOnPaper).length * (1 - BEGUN_SHARE)
+  );
 }
 
 function paperMock({ id, durationMinutes, questions }: Paper): Mock {

@@ -1,7 +1,7 @@
 import { daysLeft } from "@/shared/study/today";
 import { totalMinutes } from "@/shared/study/totals";
 import { type Day, weekOf } from "@/shared/time/day";
-import { tidyMinutes } from "./blocks";
+import { SHORTEST_BLOCK, tidyMinutes } from "./blocks";
 import {
   FINAL_STRETCH_DAYS,
   FINAL_STRETCH_REVIEW_SHARE,
@@ -9,7 +9,7 @@ import {
   isSuggestedMockDay,
 } from "./calendar";
 import { DaySheet } from "./day-sheet";
-import { addLessons, addPulledTopics } from "./lessons";
+import { addLessons, addPulledTopics, minutesToMix } from "./lessons";
 import { addMocks } from "./mocks";
 import {
   addDueReviews,
@@ -61,7 +61,7 @@ function fillDay(sheet: DaySheet, pending: readonly PlannedTask[]): void {
   if (isMockDay(sheet)) addMocks(sheet, sheet.room);
 
   if (isFinalStretch) addFinalReview(sheet);
-  else addDueReviews(sheet, sheet.room * DUE_REVIEW_SHARE);
+  else addDueReviews(sheet, timeForDueReviews(sheet));
   addLessons(sheet);
   if (sheet.isFull) return;
 
@@ -78,6 +78,13 @@ function fillDay(sheet: DaySheet, pending: readonly PlannedTask[]): void {
   );
   addRevision(sheet, closed, sheet.room);
   addRecaps(sheet);
+}
+
+function timeForDueReviews(sheet: DaySheet): number {
+  return Math.min(
+    tidyMinutes(sheet.room * DUE_REVIEW_SHARE),
+    sheet.room - minutesToMix(sheet),
+  );
 }
 
 function keepPending(sheet: DaySheet, pending: readonly PlannedTask[]): void {
@@ -107,8 +114,15 @@ function isMockDay({ student: { profile, ledger }, day }: DaySheet): boolean {
 
 function addFinalReview(sheet: DaySheet): void {
   const share = tidyMinutes(sheet.budget * FINAL_STRETCH_REVIEW_SHARE);
-  const owed = (): number =>
-    share - totalMinutes(sheet.tasks.filter(({ kind }) => kind === "review"));
+  const owed = (): number => {
+    const planned = totalMinutes(
+      sheet.tasks.filter(({ kind }) => kind === "review"),
+    );
+    return Math.max(
+      share - planned,
+      planned < sheet.budget / 2 ? SHORTEST_BLOCK : 0,
+    );
+  };
   addDueReviews(sheet, owed());
   addRevision(sheet, sheet.student.unfinished, owed());
 }

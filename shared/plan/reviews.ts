@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from "@/shared/time/day";
-import { fitBlock, SHORTEST_BLOCK, tidyMinutes } from "./blocks";
+import { fitBlock, SHORTEST_BLOCK } from "./blocks";
 import { type CourseSubject, type Lesson, stepMinutes } from "./course";
 import type { DaySheet } from "./day-sheet";
 import { emphasisOn } from "./student";
@@ -32,7 +32,7 @@ export function addDueReviews(sheet: DaySheet, minutes: number): void {
     )
     .sort((a, b) => daysBetween(learnedOn(b), learnedOn(a)));
 
-  let room = Math.min(tidyMinutes(minutes), sheet.room);
+  let room = Math.min(minutes, sheet.room);
   for (const lesson of due) {
     if (room < SHORTEST_BLOCK) return;
     const block = fitBlock(
