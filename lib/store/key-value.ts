@@ -4,7 +4,7 @@ export type Change = [key: string, value: string | null];
 /** One account's part of the device's storage. */
 export interface KeyValueStorage {
   get(keys: string[]): Promise<(string | null)[]>;
-  /** Every key that starts with the prefix, with its value. */
+  /** Every key that starts with the prefix, with its value. A prefix ends in "/" or "~". */
   scan(prefix: string): Promise<[key: string, value: string][]>;
   /** Reads the keys and applies what `decide` returns, with no other write in between. */
   update(

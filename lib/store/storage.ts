@@ -1,27 +1,38 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { takeTurns } from "@/lib/store/in-turn";
+import { KeyTree } from "@/lib/store/key-tree";
 import type { Change, KeyValueStorage } from "@/lib/store/key-value";
+
+/** `multiGet` compares each of its keys with all the others. */
+const KEYS_PER_READ = 200;
 
 const inTurn = takeTurns();
 
 export function openStorage(userId: string): KeyValueStorage {
   const root = `account/${userId}/`;
   // AsyncStorage cannot list by prefix, and listing all of it takes long, so it is asked once.
-  let knownKeys: Set<string> | undefined;
+  let knownKeys: KeyTree | undefined;
 
   async function keysUnder(prefix: string): Promise<string[]> {
-    knownKeys ??= new Set(
-      (await AsyncStorage.getAllKeys())
-        .filter((key) => key.startsWith(root))
-        .map((key) => key.slice(root.length)),
-    );
-    return [...knownKeys].filter((key) => key.startsWith(prefix));
+    if (!knownKeys) {
+      const all = await AsyncStorage.getAllKeys();
+      knownKeys = new KeyTree();
+      for (const key of all) {
+        if (key.startsWith(root)) knownKeys.add(key.slice(root.length));
+      }
+    }
+    return knownKeys.under(prefix);
   }
 
   async function get(keys: string[]): Promise<(string | null)[]> {
-    if (keys.length === 0) return [];
-    const pairs = await AsyncStorage.multiGet(keys.map((key) => root + key));
-    return pairs.map(([, value]) => value ?? null);
+    const values = [];
+    for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+      const pairs = await AsyncStorage.multiGet(
+        keys.slice(start, start + KEYS_PER_READ).map((key) => root + key),
+      );
+      values.push(...pairs.map(([, value]) => value ?? null));
+    }
+    return values;
   }
 
   async function apply(changes: Change[]): Promise<void> {

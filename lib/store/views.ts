@@ -93,11 +93,13 @@ export class Views {
       .map((scope) => this.views.get(scope)?.records)
       .findLast(Boolean);
     if (!wider) return undefined;
-    if (!prefix.endsWith("/")) {
-      return new Map([...wider].filter(([key]) => key.startsWith(prefix)));
+    const isOneRecord = prefix.endsWith("/");
+    const records: Records = new Map();
+    for (const key of isOneRecord ? [prefix] : wider.keys()) {
+      const record = key.startsWith(prefix) && wider.get(key);
+      if (record) records.set(key, record);
     }
-    const record = wider.get(prefix);
-    return new Map(record ? [[prefix, record]] : []);
+    return records;
   }
 
   private async load(prefix: string, view: View): Promise<void> {
