@@ -1,13 +1,9 @@
-import {
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/study/use-today";
 import { useAccount } from "@/hooks/sync/use-account";
-import { confirm } from "@/lib/feedback/confirm";
+import { useLeaveGuard } from "@/hooks/ui/use-leave-guard";
 import { haptic } from "@/lib/feedback/haptics";
 import { newId } from "@/lib/ids";
 import { keepDraft } from "@/lib/mocks/kept-draft";
@@ -74,15 +70,10 @@ export function useMockForm({
   }
 
   // A new mock's draft is kept for next time; only changes to a saved one could be lost.
-  usePreventRemove(!!saved && edited, async ({ data }) => {
-    const question = {
-      title: t("title"),
-      message: t("message"),
-      confirmLabel: t("confirm"),
-      destructive: true,
-    };
-    if (finished.current || (await confirm(question)))
-      navigation.dispatch(data.action);
+  const allowLeaving = useLeaveGuard(!!saved && edited, {
+    title: t("title"),
+    message: t("message"),
+    confirmLabel: t("confirm"),
   });
 
   return {
@@ -101,6 +92,7 @@ export function useMockForm({
       if (findProblem()) return haptic("error");
       if (finished.current) return;
       finished.current = true;
+      allowLeaving();
       const { id: mockId = newId(), createdAt = new Date().toISOString() } =
         saved ?? {};
       void store.put("mockExam", mockId, {

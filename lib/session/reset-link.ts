@@ -1,4 +1,5 @@
 import { addEventListener, getInitialURL } from "expo-linking";
+import { Platform } from "react-native";
 import { createStore } from "zustand/vanilla";
 
 export const APP_LINK = "sorudas://";
@@ -17,6 +18,8 @@ export async function watchResetLinks(): Promise<void> {
 }
 
 export function dropResetLink(): void {
+  // The navigator keeps the address's fragment, and a reload would find the token there again.
+  if (Platform.OS === "web") history.replaceState(null, "", "/");
   resetLinkStore.setState({ token: undefined });
 }
 
