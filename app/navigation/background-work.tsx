@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from "react";
+import { MistakeWorker } from "@/components/mistakes/mistake-worker";
 import { PageReader } from "@/components/notebook/page-reader";
 import { loadTheRest } from "@/components/ui/load-later";
 import { useEntitlementCheck } from "@/hooks/billing/use-premium";
@@ -16,6 +17,7 @@ export function BackgroundWork(): ReactElement {
   return (
     <>
       <PageReader />
+      <MistakeWorker />
     </>
   );
 }

@@ -85,12 +85,13 @@ export function MockForm(start: MockFormStart): ReactElement {
       )}
       <DateField
         label={t("date")}
-        hint={t("entryHint")}
+
         error={problem === "date" ? t("problems.dateField") : undefined}
         value={draft.date}
         max={today}
         onChange={(date) => change({ date })}
       />
+      <Text color="muted">{t("entryHint")}</Text>
       {readings.map((reading) => (
         <SectionCard
           key={reading.section.id}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import type { DateFieldProps } from "./date-field";
 import { FIELD_TEXT, FieldFrame } from "@/components/ui/field-frame";
+import { useFormat } from "@/hooks/ui/use-format";
 
 export function DateField({
   mode = "date",
@@ -11,8 +12,15 @@ export function DateField({
   ...labels
 }: DateFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const format = useFormat();
+  // The browser orders day and month by its own language, which may not be the app's.
+  const spelledOut = mode === "date" && value && format.date(value);
   return (
-    <FieldFrame {...labels} focused={focused}>
+    <FieldFrame
+      {...labels}
+      hint={[spelledOut, labels.hint].filter(Boolean).join(" · ")}
+      focused={focused}
+    >
       <input
         type={mode}
         aria-label={labels.label}
