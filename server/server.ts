@@ -33,6 +33,7 @@ export interface RunningServer {
 }
 
 const sweepEveryMs = 5 * 60_000;
+const tidyEveryMs = 60 * 60_000;
 /** Longer than a proxy's own idle limit, so it never reuses a connection that we are closing. */
 const keepAliveTimeout = 75_000;
 
@@ -56,21 +57,19 @@ export async function startServer(
     publicUrl: () => settings.PUBLIC_URL ?? url,
     localUrl: () => url,
   };
-  const sweeper = setInterval(() => sweep(new Date()), sweepEveryMs);
+  const warn = (err: unknown): void => log.warn({ err }, "housekeeping failed");
+  const timers = [
+    setInterval(() => sweep(new Date()), sweepEveryMs),
+    setInterval(() => tidy?.().catch(warn), tidyEveryMs),
+  ];
 
   async function sweep(now: Date): Promise<void> {
-    const chores = [
-      () => dropClosedWindows(db, now),
-      ...features.map((feature) => () => feature.sweep?.(now)),
-      tidy,
-    ];
-    for (const chore of chores) {
-      await chore?.()?.catch((err) => log.warn({ err }, "housekeeping failed"));
-    }
+    await dropClosedWindows(db, now).catch(warn);
+    for (const feature of features) await feature.sweep?.(now).catch(warn);
   }
 
   async function stop(): Promise<void> {
-    clearInterval(sweeper);
+    timers.forEach(clearInterval);
     await Promise.all([
       drain(http),
       ...features.map((feature) => feature.stop?.()),

@@ -106,7 +106,7 @@ export async function startTestServer(
     },
     startTwin: (more) =>
       startTestServer(
-        { ...env, ...more },
+        { ...settings, DATABASE_URL: env.DATABASE_URL, ...more },
         { ...options, database: database && { db, close: async () => {} } },
       ),
     async stop() {
