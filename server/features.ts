@@ -10,7 +10,6 @@ import { inkFeature } from "@/server/ink/handlers";
 import { mailSettings } from "@/server/mail/settings";
 import { mentorFeature } from "@/server/mentor/handlers";
 import { mentorSettingsSchema } from "@/server/mentor/settings";
-import { mistakesFeature } from "@/server/mistakes/handlers";
 import { mocksFeature } from "@/server/mocks/handlers";
 import { pagesFeature } from "@/server/pages/handlers";
 import { parentsFeature } from "@/server/parents/handlers";
@@ -32,7 +31,6 @@ export const productFeatures: FeatureFactory[] = [
   formulasFeature,
   inkFeature,
   mentorFeature,
-  mistakesFeature,
   mocksFeature,
   pagesFeature,
   parentsFeature,

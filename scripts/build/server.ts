@@ -8,6 +8,7 @@ export async function bundleServer(outdir: string): Promise<void> {
     entryPoints: {
       cli: "server/cli.ts",
       worker: "server/files/jobs.ts",
+      "formula-worker": "server/formulas/typeset.ts",
     },
     outdir,
     bundle: true,

@@ -1,5 +1,0 @@
-import type { Context, Feature } from "@/server/feature";
-
-export function mistakesFeature(_context: Context): Feature {
-  return { handlers: [] };
-}
