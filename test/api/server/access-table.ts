@@ -63,6 +63,6 @@ export const accessTable: Record<string, [Audience, outcome: string]> = {
   "GET /analysis/:mockId": ["Premium", "not_found"],
   "POST /analysis/:mockId": ["Premium", "not_found"],
 
-  "POST /parent-links/redeem": ["parents", "code_invalid"],
+  "POST /parent-links/redeem": ["parents", "code_unknown"],
   "GET /parent-panel": ["parents", "ok"],
 };
