@@ -35,6 +35,8 @@ interface ZoomablePageProps {
   pageHeight: number;
   fit: "whole" | "width";
   label: string;
+  /** While on, one pointer moves the page instead of using the tool. */
+  pans?: boolean;
   /** How much of the lower edge something else may cover. */
   coveredHeight?: number;
   /** Turning this on lets a finger use the tool at once, though a stylus was just in use. */
@@ -50,11 +52,12 @@ function Paper({
   viewport,
   fit,
   label,
+  pans = false,
   expectsFinger,
   children,
   overlay,
 }: ZoomablePageProps & { viewport: Viewport }): ReactElement {
-  const { live, resting, tracker } = useCamera(tool, viewport, fit);
+  const { live, resting, tracker } = useCamera(tool, viewport, fit, pans);
   const { scale } = resting;
   useEffect(() => {
     if (expectsFinger) tracker.forgetStylus();

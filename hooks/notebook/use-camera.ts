@@ -21,6 +21,7 @@ export function useCamera(
   tool: PageTool,
   viewport: Viewport,
   fit: "whole" | "width",
+  pans: boolean,
 ): PageCamera {
   const [view] = useState(
     () => new PageView(tool, viewport, fitCamera(viewport, fit)),
@@ -28,7 +29,7 @@ export function useCamera(
   const resting = useStore(view.resting);
   const live = useSharedValue(resting);
 
-  useLayoutEffect(() => view.resize(viewport), [view, viewport]);
+  useLayoutEffect(() => view.update(viewport, pans), [view, viewport, pans]);
   useEffect(
     () => view.camera.subscribe((camera) => live.set(camera)),
     [view, live],

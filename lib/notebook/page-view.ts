@@ -25,27 +25,44 @@ export class PageView {
   /** The camera as it last came to rest. */
   readonly resting;
   readonly tracker: PointerTracker;
+  private pans = false;
+  private panningFrom: Point | null = null;
   private rest: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    tool: PageTool,
+    private readonly tool: PageTool,
     private viewport: Viewport,
     first: Camera,
   ) {
     this.camera = createStore(() => first);
     this.resting = createStore(() => first);
-    const camera = this.camera.getState;
     this.tracker = new PointerTracker({
-      press: (at) => tool.press(toPage(camera(), at), 1 / camera().scale),
-      drag: (to) => tool.drag(toPage(camera(), to)),
-      release: () => tool.release(),
+      press: (at) => this.press(at),
+      drag: (to) => this.drag(to),
+      release: () => {
+        if (!this.panningFrom) tool.release();
+      },
       cancel: () => tool.cancel(),
       moveCamera: (move) => this.move(move),
     });
   }
 
-  resize(viewport: Viewport): void {
+  update(viewport: Viewport, pans: boolean): void {
     this.viewport = viewport;
+    this.pans = pans;
+  }
+
+  private press(at: Point): void {
+    const camera = this.camera.getState();
+    this.panningFrom = this.pans ? at : null;
+    if (!this.pans) this.tool.press(toPage(camera, at), 1 / camera.scale);
+  }
+
+  private drag(to: Point): void {
+    if (!this.panningFrom)
+      return this.tool.drag(toPage(this.camera.getState(), to));
+    this.move({ from: this.panningFrom, to, zoom: 1 });
+    this.panningFrom = to;
   }
 
   private move(move: CameraMove): void {

@@ -5,10 +5,10 @@ export interface Cluster<Item> {
   items: Item[];
 }
 
-/** Joins items, and then the groups they form, until no two boxes belong together. */
+/** Joins items, and then the groups they form, until no two belong together. */
 export function clustersOf<Item extends { bounds: Box }>(
   items: readonly Item[],
-  belongTogether: (a: Box, b: Box) => boolean,
+  belongTogether: (a: Cluster<Item>, b: Cluster<Item>) => boolean,
 ): Cluster<Item>[] {
   const clusters = new Set<Cluster<Item>>();
   for (const item of items) {
@@ -16,7 +16,7 @@ export function clustersOf<Item extends { bounds: Box }>(
     for (let joined = true; joined;) {
       joined = false;
       for (const other of clusters) {
-        if (!belongTogether(other.bounds, grown.bounds)) continue;
+        if (!belongTogether(other, grown)) continue;
         clusters.delete(other);
         other.bounds = joinBoxes(other.bounds, grown.bounds);
         for (const member of grown.items) other.items.push(member);

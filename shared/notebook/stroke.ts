@@ -8,6 +8,7 @@ import {
 
 export const PEN_WIDTH = 5;
 const STEPS_PER_UNIT = 10;
+const DOT_SIZE = 8;
 
 export interface Line {
   points: Point[];
@@ -53,13 +54,6 @@ export function boundsOf(things: readonly { bounds: Box }[]): Box {
   return things.map(({ bounds }) => bounds).reduce(joinBoxes);
 }
 
-const DOT_SIZE = 4;
-
-/** The median height of the strokes that are more than a dot; 0 where there is none. */
-export function letterHeight(strokes: readonly { bounds: Box }[]): number {
-  const heights = strokes
-    .map(({ bounds }) => bounds.h)
-    .filter((height) => height > DOT_SIZE)
-    .sort((a, b) => a - b);
-  return heights[Math.floor(heights.length / 2)] ?? 0;
+export function isDot({ bounds }: { bounds: Box }): boolean {
+  return Math.max(bounds.w, bounds.h) < DOT_SIZE;
 }

@@ -1,24 +1,18 @@
-import type { Box } from "@/shared/geometry/box";
-import { clustersOf } from "@/shared/notebook/clusters";
+import { type Cluster, clustersOf } from "@/shared/notebook/clusters";
 import {
   centreOf,
-  distanceToBox,
+  distance,
   gapBetween,
-  leastBy,
+  loopContains,
 } from "@/shared/notebook/geometry";
-import { boundsOf, letterHeight, type Stroke } from "@/shared/notebook/stroke";
+import { boundsOf, isDot, type Stroke } from "@/shared/notebook/stroke";
 
-// All in letter heights.
-const ACCENT = { width: 1.5, height: 0.55, reach: 1.2 };
-const WIDEST_SPACE = 1.5;
-const TALLEST_LETTER = 3.2;
+// Shares of the tallest stroke nearby. They are generous: half a word must never be converted.
+const ACCENT = { width: 1, height: 0.55, sideways: 0.5, reach: 1 };
+const WIDEST_SPACE = 2;
 
-function isAccentSized({ w, h }: Box, letter: number): boolean {
-  return w < ACCENT.width * letter && h < ACCENT.height * letter;
-}
-
-function reaches(accent: Box, word: Box, letter: number): boolean {
-  return distanceToBox(centreOf(accent), word) <= ACCENT.reach * letter;
+function tallestOf(strokes: readonly Stroke[]): number {
+  return Math.max(...strokes.map(({ bounds }) => bounds.h));
 }
 
 /** Whether the stroke is a dot, cedilla, breve or bar over or under this word. */
@@ -26,40 +20,53 @@ export function isAccentOf(
   word: readonly Stroke[],
   { bounds }: Stroke,
 ): boolean {
-  const letter = letterHeight(word);
-  const wordBounds = boundsOf(word);
+  const letter = tallestOf(word);
+  const gap = gapBetween(bounds, boundsOf(word));
   return (
-    isAccentSized(bounds, letter) &&
-    reaches(bounds, wordBounds, letter) &&
-    gapBetween(bounds, wordBounds).x < letter / 3
+    bounds.w < ACCENT.width * letter &&
+    bounds.h < ACCENT.height * letter &&
+    gap.x < ACCENT.sideways * letter &&
+    gap.y < ACCENT.reach * letter
   );
 }
 
-/**
- * Sorts strokes into runs of writing on one line, each with its accents, in writing order.
- * Stray dots, and strokes far taller than the letters, belong to none.
- */
-export function wordsOf(strokes: readonly Stroke[]): Stroke[][] {
-  const letter = letterHeight(strokes);
-  if (letter === 0) return [];
-  const accents = strokes.filter(({ bounds }) => isAccentSized(bounds, letter));
-  const letters = strokes.filter(
-    ({ bounds }) =>
-      !isAccentSized(bounds, letter) && bounds.h <= TALLEST_LETTER * letter,
-  );
+function belongTogether(a: Cluster<Stroke>, b: Cluster<Stroke>): boolean {
+  const heights = [tallestOf(a.items), tallestOf(b.items)];
+  const [short, tall] = [Math.min(...heights), Math.max(...heights)];
+  const gap = gapBetween(a.bounds, b.bounds);
+  if (gap.x < ACCENT.sideways * tall) return gap.y < ACCENT.reach * tall;
+  // A large drawing reaches no farther than the letters beside it would.
+  return gap.y < short && gap.x < WIDEST_SPACE * Math.min(tall, 2 * short);
+}
 
-  const words = clustersOf(letters, (a, b) => {
-    const gap = gapBetween(a, b);
-    return gap.x < WIDEST_SPACE * letter && -gap.y > 0.3 * Math.min(a.h, b.h);
-  });
-  for (const accent of accents) {
-    const nearest = leastBy(words, ({ bounds }) =>
-      distanceToBox(centreOf(accent.bounds), bounds),
-    );
-    if (nearest && reaches(accent.bounds, nearest.bounds, letter))
-      nearest.items.push(accent);
-  }
-  return words.map(({ items }) =>
-    strokes.filter((stroke) => items.includes(stroke)),
+function isRing(stroke: Stroke, strokes: readonly Stroke[]): boolean {
+  const { points, bounds } = stroke;
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || distance(first, last) > bounds.w / 3) return false;
+  return strokes.some(
+    (other) =>
+      other !== stroke &&
+      !isDot(other) &&
+      loopContains(points, centreOf(other.bounds)),
   );
+}
+
+function isUnderline({ bounds }: Stroke, word: Cluster<Stroke>): boolean {
+  return (
+    bounds.h < word.bounds.h / 4 &&
+    bounds.w > word.bounds.w / 2 &&
+    bounds.y > word.bounds.y + 0.75 * word.bounds.h
+  );
+}
+
+/** Sorts strokes into runs of writing, each with its accents, in writing order. Rings and underlines are in none. */
+export function wordsOf(strokes: readonly Stroke[]): Stroke[][] {
+  const writing = strokes.filter((stroke) => !isRing(stroke, strokes));
+  return clustersOf(writing, belongTogether)
+    .map((word) =>
+      strokes.filter(
+        (stroke) => word.items.includes(stroke) && !isUnderline(stroke, word),
+      ),
+    )
+    .filter((word) => !word.every(isDot));
 }

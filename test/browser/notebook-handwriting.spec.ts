@@ -12,11 +12,11 @@ import {
 } from "./support/canvas";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
-// Every request to read ink has the same words, so these tests take turns at the model.
+// The scripted model cannot tell one request to read ink from another, so these tests take turns.
 test.describe.configure({ mode: "default" });
 
 const READS_ICIN = {
-  match: "student's handwriting",
+  match: "ink",
   text: JSON.stringify({ text: "için", kind: "words" }),
   times: 1,
 };

@@ -116,15 +116,24 @@ it("reports a failure once, and queues nothing", async () => {
   expect(requests.map(({ strokes }) => strokes)).toEqual([word, next]);
 });
 
-it("keeps two lines, a circle beside them and a ring around them apart", () => {
-  const below = strokesOf(wordIcin({ x: 100, y: 240 }, 2), "below");
-  const [beside, ring] = strokesOf(
-    [circle({ x: 700, y: 180 }, 70), circle({ x: 200, y: 230 }, 190)],
+it("keeps a word apart from a circle beside it, a ring around it and a line under it", () => {
+  const [beside, ...marks] = strokesOf(
+    [
+      circle({ x: 750, y: 180 }, 150),
+      circle({ x: 200, y: 160 }, 130),
+      through([90, 235], [300, 238]),
+    ],
     "drawing",
   );
-  expect(wordsOf([...word, ...below, beside!, ring!])).toEqual([
-    word,
-    below,
-    [beside],
-  ]);
+  expect(wordsOf([...word, beside!, ...marks])).toEqual([word, [beside]]);
+});
+
+it("keeps a word whole whose letters are far apart and of very different heights", () => {
+  const heights = [140, 25, 30, 150, 25];
+  const letters = heights.map((height, at) =>
+    through([110 * at, 300 - height], [110 * at + 45, 300]),
+  );
+  const longBar = through([250, 190], [480, 180]);
+  const strokes = strokesOf([...letters, longBar]);
+  expect(wordsOf(strokes)).toEqual([strokes]);
 });
