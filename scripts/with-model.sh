@@ -61,7 +61,10 @@ PYTHON
   mkdir -p "$work/model" "$(dirname "$model_dir")"
   convert --outtype q8_0 --outfile "$work/model/$name-Q8_0.gguf"
   if grep -q '"vision_config"' "$work/weights/config.json"; then
-    convert --mmproj --outtype f16 --outfile "$work/model/mmproj-F16.gguf"
+    # SmolVLM enlarges every picture to 17 tiles, which takes a CPU minutes. One tile takes seconds.
+    sed -i.bak 's/"longest_edge": 2048$/"longest_edge": 512/' "$work/weights/preprocessor_config.json"
+    # conda-forge's build has no instructions for 16-bit floats.
+    convert --mmproj --outtype f32 --outfile "$work/model/mmproj-F32.gguf"
   fi
   mv "$work/model" "$model_dir"
 }

@@ -34,6 +34,9 @@ function endWithThisProcess(engine: ChildProcess): void {
   const script = `process.stdin.resume().on("close", () => process.kill(${engine.pid}, "SIGKILL"))`;
   const watcher = spawn(process.execPath, ["--eval", script], {
     stdio: ["pipe", "ignore", "ignore"],
+    // Outside our process group, so that it outlives a signal to the whole group.
+    detached: true,
+    windowsHide: true,
   });
   watcher.on("error", () => engine.kill("SIGKILL"));
   engine.on("exit", () => watcher.kill("SIGKILL"));
