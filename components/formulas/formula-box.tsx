@@ -39,7 +39,7 @@ export function FormulaBox({
       accessible
       role="img"
       aria-label={label}
-      className="min-h-[49px] grow flex-row flex-wrap content-center justify-center gap-y-2 p-3"
+      className="min-h-[49px] grow flex-row flex-wrap content-center justify-center gap-y-2.5 p-3"
     >
       {drawing.map((piece, at) => (
         <View

@@ -11,11 +11,15 @@ import { Text } from "@/components/ui/text";
 import { useDrawings } from "@/hooks/formulas/use-drawings";
 import type { Span, TextSpan } from "@/lib/formulas/markdown";
 import { readableTex } from "@/lib/formulas/readable-tex";
-import { type Piece, UNITS_PER_EM } from "@/shared/formulas/routes";
+import {
+  type Drawing,
+  type Piece,
+  UNITS_PER_EM,
+} from "@/shared/formulas/routes";
 
 /** The middle of a line of text lies this far above its baseline. */
 const MIDLINE = 0.28 * UNITS_PER_EM;
-/** Keeps a formula on one line with the comma or suffix after it. */
+/** Phones obey it beside a view; browsers need `nowrap`. */
 const WORD_JOINER = "\u2060";
 
 /** A phone does not make room for a tall view inside a line, so the paragraph does. */
@@ -45,6 +49,35 @@ function runOf({ text, bold, italic, code }: TextSpan, key: number): ReactNode {
   );
 }
 
+/** A view stands on the baseline, and the picture's lower part hangs out of it. */
+function viewsOf(
+  drawing: Drawing,
+  label: string,
+  scale: number,
+): ReactElement[] {
+  return drawing.map((piece, at) => (
+    <View
+      key={at}
+      {...(at === 0
+        ? { accessible: true, role: "img", "aria-label": label }
+        : { "aria-hidden": true })}
+      style={{
+        width: piece.width * scale,
+        height: piece.ascent * scale,
+        maxWidth: "100%",
+      }}
+    >
+      <PiecePicture {...piece} scale={scale} />
+    </View>
+  ));
+}
+
+/** The comma or Turkish suffix that must stay on one line with the formula before it. */
+function suffixIn(span: Span | undefined): TextSpan {
+  if (!span || "tex" in span) return { text: "" };
+  return { ...span, text: /^\S{0,8}/u.exec(span.text)?.[0] ?? "" };
+}
+
 export function Paragraph({
   spans,
   size,
@@ -53,34 +86,37 @@ export function Paragraph({
   size: TextSize;
 }): ReactElement {
   const formulas = spans.filter((span) => "tex" in span);
-  const drawings = useDrawings(formulas);
-  const scale = formulaScale(size);
-  const pieces = formulas.flatMap((formula) => drawings.get(formula) ?? []);
+  const loaded = useDrawings(formulas);
+  const drawings = spans.map(
+    (span) => ("tex" in span && loaded.get(span)) || [],
+  );
+
+  function nodeOf(span: Span, at: number): ReactNode {
+    if ("text" in span) {
+      const shown = drawings[at - 1]?.length ? suffixIn(span).text.length : 0;
+      return runOf({ ...span, text: span.text.slice(shown) }, at);
+    }
+    const label = readableTex(span.tex);
+    const views = viewsOf(drawings[at] ?? [], label, formulaScale(size));
+    const suffix = suffixIn(spans[at + 1]);
+    if (views.length === 0) return label;
+    if (!suffix.text) return views;
+    return [
+      ...views.slice(0, -1),
+      <Run key="end" className="web:whitespace-nowrap">
+        {views.at(-1)}
+        {WORD_JOINER}
+        {runOf(suffix, -1)}
+      </Run>,
+    ];
+  }
+
   return (
-    <Text variant={size} style={{ lineHeight: lineHeightFor(pieces, size) }}>
-      {spans.map((span, index) => {
-        if ("text" in span) return runOf(span, index);
-        const drawing = drawings.get(span);
-        const label = readableTex(span.tex);
-        if (!drawing) return label;
-        // A view stands on the baseline, and the picture's lower part hangs out of it.
-        const views = drawing.map((piece, at) => (
-          <View
-            key={at}
-            {...(at === 0
-              ? { accessible: true, role: "img", "aria-label": label }
-              : { "aria-hidden": true })}
-            style={{
-              width: piece.width * scale,
-              height: piece.ascent * scale,
-              maxWidth: "100%",
-            }}
-          >
-            <PiecePicture {...piece} scale={scale} />
-          </View>
-        ));
-        return [...views, WORD_JOINER];
-      })}
+    <Text
+      variant={size}
+      style={{ lineHeight: lineHeightFor(drawings.flat(), size) }}
+    >
+      {spans.map(nodeOf)}
     </Text>
   );
 }

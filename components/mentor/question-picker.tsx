@@ -55,6 +55,7 @@ export function QuestionPicker({
               }
               className="items-end rounded-md border-[1.5px] border-brand bg-brand/5 p-1"
               style={placedAt(box)}
+              onPress={() => onPick(pick)}
             >
               <View
                 className={`h-5 w-5 items-center justify-center rounded-full border-2 border-brand ${isPicked ? "bg-brand" : "bg-paper"}`}

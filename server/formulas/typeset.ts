@@ -14,20 +14,9 @@ import "@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js";
 import { mathjax } from "@mathjax/src/js/mathjax.js";
 import { SVG } from "@mathjax/src/js/output/svg.js";
 import "@mathjax/src/js/util/asyncLoad/esm.js";
-import svgpath from "svgpath";
-import { childrenOf, outlineOf, viewBoxOf } from "@/server/formulas/outline";
+import { drawingOf } from "@/server/formulas/pieces";
 import { prepareTex } from "@/server/formulas/prepare-tex";
-import {
-  type Drawing,
-  type Formula,
-  type Piece,
-  UNITS_PER_EM,
-} from "@/shared/formulas/routes";
-
-/** MathJax draws 1,000 units to the em, and gives the space at a break in eighteenths. */
-const SCALE = UNITS_PER_EM / 1000;
-const BREAK_SPACES = [0, 2, 3, 4, 5, 6].map((n) => (n * UNITS_PER_EM) / 18);
-const MAX_SIDE = 150 * UNITS_PER_EM;
+import type { Drawing, Formula } from "@/shared/formulas/routes";
 
 RegisterHTMLHandler(liteAdaptor());
 const output = new SVG({
@@ -63,34 +52,6 @@ const document = mathjax.document("", {
     },
   }),
 });
-
-function pieceOf(svg: LiteElement): Piece {
-  const [left, top, width, height] = viewBoxOf(svg);
-  if (!(Math.max(width, height) * SCALE <= MAX_SIDE)) {
-    throw new Error("The formula is too large to show");
-  }
-  return {
-    width: Math.ceil(width * SCALE),
-    ascent: Math.ceil(-top * SCALE),
-    depth: Math.ceil((top + height) * SCALE),
-    path: svgpath(outlineOf(svg, `scale(${SCALE}) translate(${-left})`))
-      .round(0)
-      .rel()
-      .toString(),
-  };
-}
-
-function drawingOf(container: LiteElement): Drawing {
-  const pieces: Piece[] = [];
-  for (const node of childrenOf(container)) {
-    const previous = pieces.at(-1);
-    if (node.kind === "svg") pieces.push(pieceOf(node));
-    else if (previous) {
-      previous.width += Math.round(BREAK_SPACES[node.attributes.size] ?? 0);
-    }
-  }
-  return pieces;
-}
 
 /** Null for a formula that is broken, too large, or uses a sign that the font lacks. */
 export async function typeset(formula: Formula): Promise<Drawing | null> {

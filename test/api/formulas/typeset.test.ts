@@ -59,8 +59,9 @@ test("a fraction has ink above and below a bar as wide as itself", async () => {
   expect(rows.join("")).toMatch(/^ *x+ +=+ +x+ *$/);
 });
 
-test("a long formula can break before each operator", async () => {
-  expect(await typeset("a+b=c")).toHaveLength(3);
+test("a long formula can wrap, and a short one cannot", async () => {
+  expect(await typeset("a+b=c")).toHaveLength(1);
+  expect(await typeset("a+b+c+d+e+f=g")).toHaveLength(2);
 });
 
 test("a Turkish percentage and decimal comma come out as written", async () => {

@@ -1,0 +1,6 @@
+// Only for running from source: the build puts typeset.ts, bundled, in this file's place.
+import { register } from "tsx/esm/api";
+
+register();
+
+export const { typeset } = await import("./typeset.ts");

@@ -1,1 +1,0 @@
-export { typeset as default } from "@/server/formulas/typeset";
