@@ -3,6 +3,7 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import { Command } from "commander";
 import { grantCommand } from "@/server/billing/commands";
+import { copyCommand } from "@/server/database/commands";
 import { mentorCommands } from "@/server/mentor/commands";
 import { exitWithError, stopOnSignal } from "@/server/process";
 
@@ -36,7 +37,7 @@ program
     context.log.info({ url }, "listening");
   });
 
-for (const command of [grantCommand, ...mentorCommands])
+for (const command of [grantCommand, copyCommand, ...mentorCommands])
   program.addCommand(command);
 
 await program.parseAsync().catch(exitWithError);
