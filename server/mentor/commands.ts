@@ -1,22 +1,7 @@
 import { Command, InvalidArgumentError } from "commander";
-import { DataDirInUse } from "@/server/database/lock";
-import { withExistingDatabase } from "@/server/database/open";
-import { listReports } from "@/server/mentor/chat/reports";
-import { fetchReports } from "@/server/mentor/operator";
-import { readSettings, type Settings, settingsSchema } from "@/server/settings";
+import { readReports } from "@/server/mentor/operator";
+import { readSettings, settingsSchema } from "@/server/settings";
 import { type FiledReport, mentorRoutes } from "@/shared/mentor/routes";
-
-export async function readReports(
-  settings: Settings,
-  limit: number,
-): Promise<FiledReport[]> {
-  try {
-    return await withExistingDatabase(settings, (db) => listReports(db, limit));
-  } catch (error) {
-    if (!(error instanceof DataDirInUse)) throw error;
-    return fetchReports(settings.DATA_DIR, limit);
-  }
-}
 
 /** Indented, and without the control characters that could drive a terminal. */
 function field(name: string, text: string): string {
@@ -24,7 +9,7 @@ function field(name: string, text: string): string {
   return text ? `  ${name}:\n${plain}\n` : "";
 }
 
-export function formatReports(reports: FiledReport[]): string {
+function formatReports(reports: FiledReport[]): string {
   const entries = reports.map(
     ({ createdAt, reason, comment, question, answer }) =>
       `${createdAt}  ${reason}\n` +

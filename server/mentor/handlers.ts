@@ -63,14 +63,7 @@ export function mentorFeature(context: Context): Feature {
       implement(
         routes.ask,
         async ({ user, body, res }) =>
-          answer(
-            await addQuestion(db, user.id, {
-              ...body,
-              fileType: null,
-              filePages: null,
-            }),
-            res,
-          ),
+          answer(await addQuestion(db, user.id, body), res),
         streamLimits,
       ),
       implement(

@@ -1,55 +1,44 @@
 import { randomBytes } from "node:crypto";
-import { mkdir, readFile, writeFile } from "node:fs/promises";
-import { join } from "node:path";
 import { digest } from "@/server/digest";
 import type { Context } from "@/server/feature";
+import { bearerToken } from "@/server/http/access";
 import { type Handler, implement } from "@/server/http/implement";
+import { publishAccess, runOnData } from "@/server/local-access";
 import { listReports } from "@/server/mentor/chat/reports";
+import type { Settings } from "@/server/settings";
 import { AppError } from "@/shared/api/error";
 import { type FiledReport, mentorRoutes } from "@/shared/mentor/routes";
 
 const route = mentorRoutes.reports;
-const KEY_FILE = "reports-key.json";
 
-/**
- * A server locks the embedded database, so `sorudas reports` asks that server instead.
- * Only someone who can read DATA_DIR has the key.
- */
-export function operatorAccess({ db, settings, localUrl }: Context): {
+/** Lets `sorudas reports` ask the server that has the embedded database locked. */
+export function operatorAccess(context: Context): {
   handler: Handler;
   publishKey(): Promise<void>;
 } {
-  const authorization = `Bearer ${randomBytes(32).toString("hex")}`;
+  const secret = randomBytes(32).toString("hex");
   return {
     handler: implement(route, ({ req, query }) => {
-      if (digest(req.headers.authorization ?? "") !== digest(authorization)) {
+      if (digest(bearerToken(req)) !== digest(secret)) {
         throw new AppError(401, "operator_only", "Use `sorudas reports`.");
       }
-      return listReports(db, query.limit);
+      return listReports(context.db, query.limit);
     }),
-    async publishKey() {
-      if (settings.DATABASE_URL) return;
-      await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
-      await writeFile(
-        join(settings.DATA_DIR, KEY_FILE),
-        JSON.stringify({ url: localUrl(), authorization }),
-        { mode: 0o600 },
-      );
-    },
+    publishKey: () => publishAccess(context, "reports", secret),
   };
 }
 
-export async function fetchReports(
-  dataDir: string,
+export function readReports(
+  settings: Settings,
   limit: number,
 ): Promise<FiledReport[]> {
-  const { url, authorization } = JSON.parse(
-    await readFile(join(dataDir, KEY_FILE), "utf8"),
-  );
-  const response = await fetch(`${url}${route.path}?limit=${limit}`, {
-    headers: { authorization },
+  return runOnData(settings, "reports", {
+    direct: (db) => listReports(db, limit),
+    async throughServer({ url, secret }) {
+      const response = await fetch(`${url}${route.path}?limit=${limit}`, {
+        headers: { authorization: `Bearer ${secret}` },
+      });
+      return route.reply.parse(await response.json());
+    },
   });
-  const reply = await response.json();
-  if (response.ok) return reply;
-  throw new AppError(response.status, reply.error.code, reply.error.message);
 }

@@ -30,15 +30,19 @@ export type About = z.infer<typeof aboutSchema>;
 
 const fraction = z.number().min(0).max(1);
 
-/** One question on an attached page. The box is in fractions of the upright page. */
+const areaSchema = z.object({
+  x: fraction,
+  y: fraction,
+  w: fraction.positive(),
+  h: fraction.positive(),
+});
+
+/** One question on an attached page. Its boxes are in fractions of the upright page. */
 export const pickSchema = z.object({
   page: z.int().min(1).max(10).default(1),
-  box: z.object({
-    x: fraction,
-    y: fraction,
-    w: fraction.positive(),
-    h: fraction.positive(),
-  }),
+  box: areaSchema,
+  /** A text that this question shares with others. */
+  passage: areaSchema.nullish(),
   number: z.int().min(1).max(999).nullish(),
 });
 export type PickedQuestion = z.infer<typeof pickSchema>;

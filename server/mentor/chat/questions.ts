@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { and, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 import { chatThreads, chatTurns } from "@/drizzle/schema/mentor";
 import type { Database } from "@/server/database/database";
+import { requireFile, requirePage } from "@/server/files/store";
 import { type NamedRate, spend } from "@/server/limits/rate";
 import { isThread } from "@/server/mentor/chat/threads";
 import { titleOfQuestion } from "@/server/mentor/chat/titles";
@@ -97,12 +98,20 @@ async function requireRoom(
 }
 
 /** Saves a question once, however often it is sent. */
-export function addQuestion(
+export async function addQuestion(
   db: Database,
   userId: string,
-  question: FiledQuestion,
+  sent: Question,
 ): Promise<Claim> {
-  const { id, threadId, text, intent } = question;
+  const { id, threadId, text, intent, fileId, pick } = sent;
+  const file = fileId ? await requireFile(db, userId, fileId) : null;
+  if (file && pick) requirePage(file, pick.page);
+  const question = {
+    ...sent,
+    pick: file && pick,
+    fileType: file && file.type,
+    filePages: file && file.pages,
+  };
   return db.transaction(async (tx) => {
     const { turnCount, preview } = await lockThread(tx, userId, question);
     const known = await findTurn(tx, userId, id);

@@ -17,6 +17,13 @@ const SHORT_DOCUMENT_PAGES = 3;
 /** "Evet" or "12" twice is no repeated question. */
 const SHORTEST_REPEAT = 15;
 
+function attachedTo({ fileId, pick }: Turn): PageSource[] {
+  if (!fileId) return [];
+  if (!pick) return [{ fileId }];
+  const boxes = pick.passage ? [pick.passage, pick.box] : [pick.box];
+  return boxes.map((box) => ({ fileId, page: pick.page, box }));
+}
+
 function notesFor(turn: Turn, earlier: Turn[]): string[] {
   const { text, intent, fileId, pick } = turn;
   const folded = foldText(text);
@@ -45,14 +52,7 @@ export function exchangesOf(
 ): Exchange[] {
   return turns.map((turn, index) => {
     const opening = index === 0 ? subject : null;
-    const sources: PageSource[] = [...(opening?.pictures ?? [])];
-    if (turn.fileId) {
-      sources.push({
-        fileId: turn.fileId,
-        page: turn.pick?.page,
-        box: turn.pick?.box,
-      });
-    }
+    const sources = [...(opening?.pictures ?? []), ...attachedTo(turn)];
     const hasFacts =
       turn.facts !== "" && turn.facts !== turns[index - 1]?.facts;
 
@@ -68,7 +68,8 @@ export function exchangesOf(
     };
 
     const material = async (): Promise<Material> => {
-      const pages = (await Promise.all(sources.map(pagesOf))).flat();
+      const pages: Page[] = [];
+      for (const source of sources) pages.push(...(await pagesOf(source)));
       const latest = turns.findLast(({ fileId }, at) => at <= index && fileId);
       if (
         !latest?.fileId ||
