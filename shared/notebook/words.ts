@@ -8,7 +8,7 @@ import {
 import { boundsOf, isDot, type Stroke } from "@/shared/notebook/stroke";
 
 // Shares of the tallest stroke nearby. They are generous: half a word must never be converted.
-const ACCENT = { width: 1, height: 0.55, sideways: 0.5, reach: 1 };
+const ACCENT = { width: 1, height: 0.55, sideways: 0.5, reach: 1.3 };
 const WIDEST_SPACE = 2;
 
 function tallestOf(strokes: readonly Stroke[]): number {

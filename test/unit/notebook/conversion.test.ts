@@ -125,7 +125,7 @@ it("keeps a word apart from a circle beside it, a ring around it and a line unde
     ],
     "drawing",
   );
-  expect(wordsOf([...word, beside!, ...marks])).toEqual([word, [beside]]);
+  expect(wordsOf([...word, ...marks, beside!])).toEqual([word, [beside]]);
 });
 
 it("keeps a word whole whose letters are far apart and of very different heights", () => {
