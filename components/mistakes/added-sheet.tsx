@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AddedRow } from "@/components/mistakes/added-row";
@@ -11,6 +11,9 @@ import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useRecords } from "@/hooks/sync/use-records";
 import { groupOf } from "@/lib/mistakes/groups";
 import { resolveItem } from "@/shared/mistakes/mistake";
+
+/** Undo appears where the add button was, under the second half of a double tap. */
+const DOUBLE_TAP_MS = 400;
 
 interface AddedSheetProps {
   adding: Adding;
@@ -42,8 +45,17 @@ function Confirmation({
       : [];
   });
 
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const footer = (
-    <View className="flex-row gap-2">
+    <View
+      className="flex-row gap-2"
+      pointerEvents={takesTaps ? "auto" : "none"}
+    >
       <Button
         variant="secondary"
         label={t("common:actions.undo")}
