@@ -8,20 +8,42 @@ import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { questionName } from "@/lib/mistakes/labels";
 import type { ResolvedItem } from "@/shared/mistakes/mistake";
 
-const PICTURE_HEIGHT = 76;
+const layouts = {
+  roomy: { height: 132, row: "gap-2", frame: "", options: "" },
+  compact: {
+    height: 76,
+    row: "flex-row items-center gap-2.5",
+    frame: "flex-1",
+    options: "w-3/5 min-w-[236px] gap-1.5",
+  },
+};
+const PAPER_MARGIN = 4;
 
-export function AddedRow({ item }: { item: ResolvedItem }): ReactElement {
+export function AddedRow({
+  item,
+  layout,
+}: {
+  item: ResolvedItem;
+  layout: keyof typeof layouts;
+}): ReactElement {
   const { t } = useTranslation("mistakes");
   const { edit } = useMistakeEdits();
+  const { height, row, frame, options } = layouts[layout];
   const picture = item.pictures.at(-1);
   const question = questionName(item, t);
   return (
-    <View className="flex-row items-center gap-2.5">
-      <View className="h-20 flex-1 items-center justify-center overflow-hidden rounded-xl border border-border bg-paper">
+    <View className={row}>
+      <View
+        className={`items-center justify-center overflow-hidden rounded-xl border border-border bg-paper ${frame}`}
+        style={{
+          height: height + 2 * PAPER_MARGIN,
+          paddingHorizontal: PAPER_MARGIN,
+        }}
+      >
         {picture && (
           <View
             className="w-full"
-            style={{ maxWidth: PICTURE_HEIGHT * picture.aspect }}
+            style={{ maxWidth: height * picture.aspect }}
           >
             <CropPicture
               picture={picture}
@@ -31,8 +53,8 @@ export function AddedRow({ item }: { item: ResolvedItem }): ReactElement {
           </View>
         )}
       </View>
-      <View className="w-3/5 min-w-[236px] gap-1.5">
-        <Text variant="strong">{question}</Text>
+      <View className={options}>
+        {layout === "compact" && <Text variant="strong">{question}</Text>}
         <OptionRow
           label={t("rightOptionOf", { question })}
           value={item.answer}

@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AddedRow } from "@/components/mistakes/added-row";
+import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
 import { TopicChips } from "@/components/mistakes/topic-chips";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
@@ -12,8 +13,8 @@ import { useRecords } from "@/hooks/sync/use-records";
 import { groupOf } from "@/lib/mistakes/groups";
 import { resolveItem } from "@/shared/mistakes/mistake";
 
-/** Undo appears where the add button was, under the second half of a double tap. */
-const DOUBLE_TAP_MS = 400;
+/** More large crops than this would push their options off a small screen. */
+const MOST_ROOMY = 2;
 
 interface AddedSheetProps {
   adding: Adding;
@@ -45,17 +46,8 @@ function Confirmation({
       : [];
   });
 
-  const [takesTaps, setTakesTaps] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   const footer = (
-    <View
-      className="flex-row gap-2"
-      pointerEvents={takesTaps ? "auto" : "none"}
-    >
+    <DoubleTapGuard className="flex-row gap-2">
       <Button
         variant="secondary"
         label={t("common:actions.undo")}
@@ -72,7 +64,7 @@ function Confirmation({
           onNextPage?.();
         }}
       />
-    </View>
+    </DoubleTapGuard>
   );
   return (
     <Sheet
@@ -85,7 +77,11 @@ function Confirmation({
       <View className="-mt-2 gap-3">
         <Text variant="caption">{t("added.hint")}</Text>
         {added.map((item) => (
-          <AddedRow key={item.id} item={item} />
+          <AddedRow
+            key={item.id}
+            item={item}
+            layout={addedIds.length > MOST_ROOMY ? "compact" : "roomy"}
+          />
         ))}
       </View>
     </Sheet>

@@ -15,6 +15,7 @@ export function CauseChips({ mistake }: { mistake: Mistake }): ReactElement {
         {causeSchema.options.map((cause) => (
           <Chip
             key={cause}
+            className="grow basis-2/5"
             label={t(`causes.${cause}`)}
             selected={cause === mistake.cause}
             onPress={() =>

@@ -25,7 +25,6 @@ export function CoverCanvas({
   const stack = stackPictures(pictures);
 
   useEffect(() => {
-    if (!isCovering) return tool.actWith(undefined);
     tool.actWith({
       cover(box) {
         const all = [...covers, ...coversFor(stack, box)];
@@ -50,6 +49,7 @@ export function CoverCanvas({
       tool={tool}
       pageHeight={stack.height}
       fit="whole"
+      pans={!isCovering}
       label={t("picture.label")}
     >
       {(scale) => (

@@ -24,7 +24,7 @@ export function ListActions({
   const { t } = useTranslation("mistakes");
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center pb-1">
+    <View className="flex-row items-center">
       <Text role="status" variant="label" color="muted" className="flex-1">
         {t("questions", { count: shown.length })}
       </Text>

@@ -105,7 +105,7 @@ function FilteredList({
         contentContainerStyle={GUTTER}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
-          <View className="px-1.5 pt-3">
+          <View className="px-1.5 pb-1 pt-3">
             {!!lead && <View className="pb-3">{lead}</View>}
             <FilterBar
               mistakes={mistakes}

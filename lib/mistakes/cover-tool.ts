@@ -12,19 +12,19 @@ interface CoverActions {
   lift(at: Point): void;
 }
 
-/** A drag covers all that it passes over, and a tap lifts a cover. Without actions it does nothing. */
+/** A drag covers all that it passes over, and a tap lifts a cover. */
 export class CoverTool implements PageTool {
   readonly draft = createStore<Draft | null>(() => null);
   private actions: CoverActions | undefined;
   private points: Point[] = [];
   private pixel = 1;
 
-  actWith(actions: CoverActions | undefined): void {
+  actWith(actions: CoverActions): void {
     this.actions = actions;
   }
 
   press(at: Point, pixel: number): void {
-    this.points = this.actions ? [at] : [];
+    this.points = [at];
     this.pixel = pixel;
   }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { CauseChips } from "@/components/mistakes/cause-chips";
 import { MentorNote } from "@/components/mistakes/mentor-note";
 import { Card } from "@/components/ui/card";
@@ -7,25 +8,35 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
+interface DebriefProps {
+  mistake: Mistake;
+  wasMissed: boolean;
+  /** Says where it begins, since a long question would hide it. */
+  onPlaced: (y: number) => void;
+}
+
 export function Debrief({
   mistake,
   wasMissed,
-}: {
-  mistake: Mistake;
-  wasMissed: boolean;
-}): ReactElement {
+  onPlaced,
+}: DebriefProps): ReactElement | null {
   const { t } = useTranslation("mistakes");
+  const note = mistake.note.trim();
+  if (!wasMissed && !note && !mistake.mentorNote) return null;
   return (
-    <>
-      {wasMissed && <CauseChips mistake={mistake} />}
-      {mistake.note.trim() !== "" && (
+    <View
+      className="gap-4 pt-4"
+      onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y)}
+    >
+      {note !== "" && (
         <Section title={t("note")}>
           <Card tint="amber" className="p-3">
-            <Text>{mistake.note}</Text>
+            <Text>{note}</Text>
           </Card>
         </Section>
       )}
+      {wasMissed && <CauseChips mistake={mistake} />}
       <MentorNote text={mistake.mentorNote} />
-    </>
+    </View>
   );
 }

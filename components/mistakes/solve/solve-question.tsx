@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
 import { QuestionView } from "@/components/mistakes/question-view";
 import { AnswerPanel } from "@/components/mistakes/solve/answer-panel";
 import { Debrief } from "@/components/mistakes/solve/debrief";
@@ -26,6 +27,8 @@ export function SolveQuestion({
   const [isSelfGraded] = useState(mistake.answer === null);
   const [isChecking, setChecking] = useState(false);
   const given = round.answers.find(({ mistakeId }) => mistakeId === mistake.id);
+  const isRevealed = given !== undefined || isChecking;
+  const scroller = useRef<ScrollView>(null);
   const progress = t("solve.progress", {
     number: round.position + 1,
     total: round.total,
@@ -44,7 +47,14 @@ export function SolveQuestion({
     <Screen
       scroll={false}
       className="gap-3 px-4 pt-3"
-      footer={footer()}
+      footer={
+        <DoubleTapGuard
+          key={isRevealed ? "revealed" : "hidden"}
+          className="gap-2"
+        >
+          {footer()}
+        </DoubleTapGuard>
+      }
       header={
         <TopBar
           title={t("solve.title")}
@@ -67,15 +77,19 @@ export function SolveQuestion({
         label={progress}
         value={(round.position + (given ? 1 : 0)) / round.total}
       />
-      <ScrollView className="shrink grow-0" contentContainerClassName="gap-4">
-        {(given || isChecking) && (
-          <Debrief mistake={mistake} wasMissed={given?.correct === false} />
-        )}
+      <ScrollView ref={scroller} className="shrink grow-0">
         <QuestionView mistake={mistake} />
+        {isRevealed && (
+          <Debrief
+            mistake={mistake}
+            wasMissed={given?.correct === false}
+            onPlaced={(y) => scroller.current?.scrollTo({ y, animated: false })}
+          />
+        )}
       </ScrollView>
       <View
         className="grow overflow-hidden rounded-2xl border border-border"
-        style={{ minHeight: given || isChecking ? 56 : 130 }}
+        style={{ minHeight: isRevealed ? 56 : 130 }}
       >
         <ScratchPad />
       </View>
