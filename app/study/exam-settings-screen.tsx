@@ -2,6 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/screen-table";
+import type { StudyParams } from "@/app/study/screens";
 import { PaceNotice } from "@/components/plan/pace-notice";
 import { DailyMinutesField } from "@/components/study/daily-minutes-field";
 import { ExamChoice } from "@/components/study/exam-choice";
@@ -11,6 +13,7 @@ import { Button, type ButtonProps } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { Section } from "@/components/ui/section";
 import { TopBar } from "@/components/ui/top-bar";
 import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useExamForm } from "@/hooks/study/use-exam-form";
@@ -22,12 +25,28 @@ import { saveProfile } from "@/lib/study/profile";
 import type { PlanInput } from "@/shared/plan/student";
 import { examFormSchema } from "@/shared/study/forms";
 
-export function ExamSettingsScreen(): ReactElement {
+export function ExamSettingsScreen({
+  route,
+}: ScreenProps<StudyParams, "ExamSettings">): ReactElement {
   const state = usePlanState();
-  return state ? <ExamSettingsForm input={state} /> : <LoadingScreen />;
+  if (!state) return <LoadingScreen />;
+  return (
+    <ExamSettingsForm
+      input={state}
+      isTimeFirst={route.params?.part === "time"}
+    />
+  );
 }
 
-function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
+interface ExamSettingsFormProps {
+  input: PlanInput;
+  isTimeFirst: boolean;
+}
+
+function ExamSettingsForm({
+  input,
+  isTimeFirst,
+}: ExamSettingsFormProps): ReactElement {
   const { t } = useTranslation(["study", "common"]);
   const navigation = useNavigation();
   const format = useFormat();
@@ -54,11 +73,8 @@ function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
       form.setValue("dailyMinutes", String(minutes), { shouldDirty: true }),
   });
 
-  return (
-    <Screen
-      header={<TopBar title={t("settings.title")} />}
-      footer={<Button label={t("common:actions.save")} onPress={save} />}
-    >
+  const exam = (
+    <>
       <ExamChoice form={form} />
       {typed.examType !== profile.examType && (
         <Notice
@@ -66,6 +82,21 @@ function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
         />
       )}
       <ExamDateField form={form} />
+    </>
+  );
+  const isRefused = form.formState.isSubmitted && !valid;
+
+  return (
+    <Screen
+      header={<TopBar title={t("settings.title")} />}
+      footer={
+        <>
+          {isRefused && <Notice tone="error" message={t("settings.refused")} />}
+          <Button label={t("common:actions.save")} onPress={save} />
+        </>
+      }
+    >
+      {!isTimeFirst && exam}
       <DailyMinutesField form={form} />
       {valid && (
         <PaceNotice
@@ -74,6 +105,7 @@ function ExamSettingsForm({ input }: { input: PlanInput }): ReactElement {
         />
       )}
       <WeekdayModesField form={form} />
+      {isTimeFirst && <Section title={t("exam.label")}>{exam}</Section>}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ExamDateField } from "@/components/study/exam-date-field";
 import { FinishedTopicsField } from "@/components/study/finished-topics-field";
 import { OnboardingBar } from "@/components/study/onboarding-bar";
 import { Button } from "@/components/ui/button";
+import { IconTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useExamForm } from "@/hooks/study/use-exam-form";
@@ -17,10 +18,10 @@ import { examTypeSchema } from "@/shared/syllabus/exam-type";
 import { trackOf } from "@/shared/syllabus/syllabus";
 
 const STEPS = [
-  { name: "exam", fields: ["examType", "track"] },
-  { name: "date", fields: ["examDate"] },
-  { name: "minutes", fields: ["dailyMinutes"] },
-  { name: "topics", fields: [] },
+  { name: "exam", icon: null, fields: ["examType", "track"] },
+  { name: "date", icon: "event", fields: ["examDate"] },
+  { name: "minutes", icon: "schedule", fields: ["dailyMinutes"] },
+  { name: "topics", icon: null, fields: [] },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -31,7 +32,7 @@ export function OnboardingScreen(): ReactElement {
   const [finishedIds, setFinishedIds] = useState<ReadonlySet<string>>(
     new Set(),
   );
-  const { name, fields } = STEPS[index]!;
+  const { name, icon, fields } = STEPS[index]!;
   const isLast = name === "topics";
 
   const next = async (): Promise<void> => {
@@ -65,6 +66,7 @@ export function OnboardingScreen(): ReactElement {
         />
       }
     >
+      {icon && <IconTile icon={icon} size={56} />}
       <View className={isLast ? "gap-1.5 p-4" : "gap-1.5"}>
         <Text role="heading" variant="figure">
           {t(`onboarding.${name}.title`)}
@@ -73,7 +75,7 @@ export function OnboardingScreen(): ReactElement {
       </View>
       {name === "exam" && <ExamChoice form={form} />}
       {name === "date" && <ExamDateField form={form} />}
-      {name === "minutes" && <DailyMinutesField form={form} />}
+      {name === "minutes" && <DailyMinutesField form={form} onSubmit={next} />}
       {isLast && (
         <FinishedTopicsField
           subjects={

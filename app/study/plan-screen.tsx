@@ -45,7 +45,9 @@ function WeekPlan(): ReactElement {
             <IconButton
               icon="tune"
               label={t("settings.title")}
-              onPress={() => navigation.navigate("ExamSettings")}
+              onPress={() =>
+                navigation.navigate("ExamSettings", { part: "time" })
+              }
             />
           }
         />

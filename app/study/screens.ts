@@ -22,7 +22,11 @@ export const onboardingScreens: ScreenTable<OnboardingParams> = {
   },
 };
 
-export type StudyParams = { Plan: undefined; ExamSettings: undefined };
+export type StudyParams = {
+  Plan: undefined;
+  /** `part` says what the student came to change, which is then on top. */
+  ExamSettings: { part?: "time" } | undefined;
+};
 export const studyScreens: ScreenTable<StudyParams> = {
   Plan: {
     link: "plan",

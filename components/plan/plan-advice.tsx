@@ -24,7 +24,7 @@ export function PaceAdvice(): ReactNode {
       input={state}
       action={() => ({
         label: t("pace.action"),
-        onPress: () => navigation.navigate("ExamSettings"),
+        onPress: () => navigation.navigate("ExamSettings", { part: "time" }),
       })}
     />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PlanDay } from "@/components/plan/plan-day";
@@ -18,6 +19,7 @@ export function PlanDays({
   profile: Profile;
 }): ReactElement {
   const { t } = useTranslation("study");
+  const navigation = useNavigation();
   const format = useFormat();
   const [showsEarlier, setShowsEarlier] = useState(false);
   const days = week.days.filter(({ tasks }) => tasks.length > 0);
@@ -61,6 +63,14 @@ export function PlanDays({
           isToday={day === week.today}
         />
       ))}
+      <RowGroup>
+        <Row
+          icon="tune"
+          title={t("plan.shape")}
+          caption={t("plan.shapeHint")}
+          onPress={() => navigation.navigate("ExamSettings", { part: "time" })}
+        />
+      </RowGroup>
     </>
   );
 }

@@ -11,8 +11,10 @@ const COMMON_MINUTES = [60, 90, 120, 180, 240, 300, 360];
 
 export function DailyMinutesField({
   form: { control, setValue },
+  onSubmit,
 }: {
   form: ExamFormHandle;
+  onSubmit?: () => void;
 }): ReactElement {
   const { t } = useTranslation("study");
   const format = useFormat();
@@ -27,6 +29,7 @@ export function DailyMinutesField({
         inputMode="numeric"
         maxLength={6}
         selectTextOnFocus
+        onSubmitEditing={onSubmit}
       />
       <View role="radiogroup" aria-label={t("exam.commonTimes")}>
         <ChipRow>

@@ -34,7 +34,9 @@ export function SubjectRow({
       <ProgressRing
         value={completion.percent / 100}
         label={subject.name}
-        color={subjectLook(subject.id).tone}
+        color={
+          completion.percent === 100 ? "success" : subjectLook(subject.id).tone
+        }
       />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" className="font-bold">

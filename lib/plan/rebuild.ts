@@ -62,7 +62,9 @@ export function planWrites(
   const tasks = planWeek(state, startedDay(state, afresh)).filter(
     ({ topicId }) => !topicId || !finished.has(topicId),
   );
-  const keptIds = new Set([...tasks, ...state.logs].map(({ id }) => id));
+  const weekStart = weekStartOf(today);
+  const logs = state.logs.filter(({ date }) => date >= weekStart);
+  const keptIds = new Set([...tasks, ...logs].map(({ id }) => id));
   return [
     ...supersede(state.plans),
     ...state.tasks
@@ -77,7 +79,7 @@ export function planWrites(
       kind: "plan",
       id: planId,
       fields: {
-        weekStart: weekStartOf(today),
+        weekStart,
         generatedAt: now.toISOString(),
         status: "active",
         from: today,

@@ -54,10 +54,10 @@ export class DaySheet {
 
   add(work: Work): void {
     this.keep({
-      ...work,
       id: this.idFor(work),
       date: this.day,
       position: this.tasks.length,
+      ...work,
     });
   }
 
@@ -69,9 +69,11 @@ export class DaySheet {
   /** Derived from the work, so that two devices that plan the same day agree. */
   private idFor({ topicId, covers, kind }: Work): string {
     const stem = `${this.idPrefix}_${topicId ?? covers ?? "mistakes"}_${kind}`;
-    const taken = new Set(this.tasks.map(({ id }) => id));
+    const alike = this.tasks.filter(
+      (task) => task.topicId === topicId && task.covers === covers,
+    );
     let ordinal = 1;
-    while (taken.has(`${stem}_${ordinal}`)) ordinal += 1;
+    while (alike.some(({ id }) => id === `${stem}_${ordinal}`)) ordinal += 1;
     return `${stem}_${ordinal}`;
   }
 }

@@ -1,6 +1,5 @@
 import type { StudyLog, TaskKind } from "@/shared/study/records";
 import { type Day, daysBetween } from "@/shared/time/day";
-import { STEPS } from "./course";
 import type { Work } from "./task";
 
 export interface TopicHistory {
@@ -43,7 +42,9 @@ export class Ledger {
   /** Null once the topic has been studied, practised and reviewed. */
   nextStep(topicId: string): TaskKind | null {
     const ended = this.topics.get(topicId)?.ended;
-    return STEPS.find((step) => !ended?.[step]) ?? null;
+    if (!ended?.study) return "study";
+    if (!ended.practice) return "practice";
+    return ended.review ? null : "review";
   }
 
   /** Whether the topic still needs study or practice. */

@@ -49,7 +49,9 @@ export function addPulledTopics(sheet: DaySheet): void {
   });
   for (const lesson of waiting) {
     if (sheet.isFull) return;
-    const share = tidyMinutes(sheet.budget / Math.max(2, waiting.length));
+    const share = tidyMinutes(
+      sheet.budget / Math.max(subjectsIn(sheet.budget), waiting.length),
+    );
     addBlock(
       sheet,
       lesson,
@@ -63,11 +65,19 @@ export function minutesToMix({ budget }: DaySheet): number {
   return budget >= MIXED_DAY_MINUTES ? TWO_BLOCKS : 0;
 }
 
-function subjectCount({ room, budget }: DaySheet): number {
-  const count =
-    1 + ANOTHER_SUBJECT_FROM.filter((minutes) => room >= minutes).length;
-  const mixes = budget >= MIXED_DAY_MINUTES && room >= TWO_BLOCKS;
-  return Math.max(count, mixes ? 2 : 1);
+function subjectsIn(minutes: number): number {
+  return 1 + ANOTHER_SUBJECT_FROM.filter((from) => minutes >= from).length;
+}
+
+function subjectCount(sheet: DaySheet): number {
+  const held = new Set(
+    sheet.tasks.flatMap((task) => sheet.subjectOf(task) ?? []),
+  );
+  const mustMix =
+    held.size < 2 &&
+    sheet.budget >= MIXED_DAY_MINUTES &&
+    sheet.room >= TWO_BLOCKS;
+  return Math.max(subjectsIn(sheet.room), mustMix ? 2 : 1);
 }
 
 function addSitting(

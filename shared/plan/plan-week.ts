@@ -1,7 +1,6 @@
 import { daysLeft } from "@/shared/study/today";
-import { totalMinutes } from "@/shared/study/totals";
 import { type Day, weekOf } from "@/shared/time/day";
-import { SHORTEST_BLOCK, tidyMinutes } from "./blocks";
+import { tidyMinutes } from "./blocks";
 import {
   FINAL_STRETCH_DAYS,
   FINAL_STRETCH_REVIEW_SHARE,
@@ -13,6 +12,7 @@ import { addLessons, addPulledTopics, minutesToMix } from "./lessons";
 import { addMocks } from "./mocks";
 import {
   addDueReviews,
+  addFinalReview,
   addMistakeShare,
   addRecaps,
   addRevision,
@@ -77,7 +77,7 @@ function fillDay(sheet: DaySheet, pending: readonly PlannedTask[]): void {
     ({ topicId }) => ledger.nextStep(topicId) === null,
   );
   addRevision(sheet, closed, sheet.room);
-  addRecaps(sheet);
+  addRecaps(sheet, sheet.room);
 }
 
 function timeForDueReviews(sheet: DaySheet): number {
@@ -110,21 +110,6 @@ function isMockDay({ student: { profile, ledger }, day }: DaySheet): boolean {
     ledger.studyDaysBefore(day, STUDY_DAYS_BEFORE_FIRST_MOCK).length ===
       STUDY_DAYS_BEFORE_FIRST_MOCK
   );
-}
-
-function addFinalReview(sheet: DaySheet): void {
-  const share = tidyMinutes(sheet.budget * FINAL_STRETCH_REVIEW_SHARE);
-  const owed = (): number => {
-    const planned = totalMinutes(
-      sheet.tasks.filter(({ kind }) => kind === "review"),
-    );
-    return Math.max(
-      share - planned,
-      planned < sheet.budget / 2 ? SHORTEST_BLOCK : 0,
-    );
-  };
-  addDueReviews(sheet, owed());
-  addRevision(sheet, sheet.student.unfinished, owed());
 }
 
 /** A mock exam while the mind is fresh; then topics by weakness and syllabus order; then the rest. */

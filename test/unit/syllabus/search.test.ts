@@ -10,6 +10,9 @@ const found = (query: string) =>
 test.each([
   ["integral", "İntegral"],
   ["INTEGRAL", "İntegral"],
+  ["isik", "Optik"],
+  ["Işık", "Aydınlanma"],
+  ["obeb", "EBOB"],
   ["bagisiklik", "Bağışıklık"],
   [" ısı  ve sıcak ", "Isı"],
   ["iklim", "İklim"],
