@@ -1,10 +1,11 @@
 import { attachmentPages } from "@/server/files/attachment-pages";
 import { renderPdfPage } from "@/server/files/pdf-page";
 import { prepareUpload } from "@/server/files/prepare";
+import { examinePage } from "@/server/pages/examine";
 import { AppError } from "@/shared/api/error";
 import type { FileErrorCode } from "@/shared/files/errors";
 
-const jobs = { prepareUpload, renderPdfPage, attachmentPages };
+const jobs = { prepareUpload, renderPdfPage, attachmentPages, examinePage };
 
 export type JobName = keyof typeof jobs;
 export type JobInput<Name extends JobName> = Parameters<(typeof jobs)[Name]>[0];

@@ -1,5 +1,11 @@
 import type { PdfPage } from "@/server/files/pdf";
-import { type Box, joinBoxes, type Point } from "@/shared/geometry/box";
+import {
+  type Box,
+  joinBoxes,
+  overlapArea,
+  padBox,
+  type Point,
+} from "@/shared/geometry/box";
 import type { PrintedWord } from "@/shared/pages/findings";
 import { boxWithinPage } from "@/shared/pages/straighten-box";
 
@@ -9,6 +15,9 @@ const MAX_CHARACTERS = 30_000;
 const GRID = 10_000;
 /** PDFium's mark for a hyphen that splits a word at the end of a line. */
 const LINE_END_HYPHEN = 2;
+
+/** Half the widest gap within a word, as a fraction of the page. Separate labels often have no space between them. */
+const LETTER_GAP = 0.006;
 
 export interface TextLayer {
   text: string;
@@ -64,7 +73,12 @@ export function readTextLayer(page: PdfPage): TextLayer {
     if (/\s/.test(character)) isInWord = false;
     else if (character) {
       const box = characterBox(page, layer, index, scratch);
-      const start = (isInWord && words.pop()) || { ...box, text: "" };
+      const last = words.at(-1);
+      const goesOn =
+        isInWord &&
+        last &&
+        overlapArea(padBox(last, LETTER_GAP), padBox(box, LETTER_GAP)) > 0;
+      const start = (goesOn && words.pop()) || { ...box, text: "" };
       words.push({ ...joinBoxes(start, box), text: start.text + character });
       isInWord = true;
     }

@@ -1,6 +1,7 @@
 import type { Context, Feature } from "@/server/feature";
 import { implement } from "@/server/http/implement";
 import { pageFromPdf } from "@/server/pages/from-pdf";
+import { pageWorkers, readPage } from "@/server/pages/read";
 import { pageRoutes } from "@/shared/pages/routes";
 
 /** A month of pages, at 15 a day, within the hour. */
@@ -14,6 +15,12 @@ export function pagesFeature(context: Context): Feature {
         ({ user, body }) => pageFromPdf(context, user.id, body),
         { rate },
       ),
+      implement(
+        pageRoutes.read,
+        ({ user, body }) => readPage(context, user.id, body),
+        { rate },
+      ),
     ],
+    stop: () => pageWorkers(context).stop(),
   };
 }

@@ -1,0 +1,108 @@
+import sharp from "sharp";
+import { type Jpeg, toJpeg } from "@/server/files/image";
+import { bottom, hull, right } from "@/server/pages/edges";
+import { readLabels } from "@/server/pages/layout/labels";
+import { findPageNumber, readHeadings } from "@/server/pages/layout/margins";
+import { mendNumbers } from "@/server/pages/layout/numbering";
+import { findPrint } from "@/server/pages/layout/print";
+import { findQuestions } from "@/server/pages/layout/questions";
+import type { Picture } from "@/server/pages/pixels/plane";
+import {
+  pictureOf,
+  sharpOf,
+  straightViews,
+} from "@/server/pages/straighten/straighten";
+import type { Warped } from "@/server/pages/straighten/warp";
+import { readerOf } from "@/server/pages/text/reader";
+import type { Box, Point } from "@/shared/geometry/box";
+import type { PageFindings, PrintedWord } from "@/shared/pages/findings";
+import type { PageRegion } from "@/shared/pages/reading";
+import { boxWithinPage } from "@/shared/pages/straighten-box";
+
+export interface Examined extends Omit<PageFindings, "straightened"> {
+  straight?: Jpeg & { mesh: number[] };
+}
+
+const rounded = (fraction: number): number => Number(fraction.toFixed(4));
+
+function boxOn({ width, height }: Picture, points: Point[]): Box {
+  const { x, y, w, h } = boxWithinPage(
+    points.map((point) => ({ x: point.x / width, y: point.y / height })),
+  );
+  return { x: rounded(x), y: rounded(y), w: rounded(w), h: rounded(h) };
+}
+
+function regionOf(parts: Box[], photo: Picture, view?: Warped): PageRegion {
+  const corners = parts.flatMap((part) =>
+    [part.x, right(part)].flatMap((x) =>
+      [part.y, bottom(part)].map((y) => ({ x, y })),
+    ),
+  );
+  return {
+    box: boxOn(photo, view ? corners.map(view.toPhoto) : corners),
+    straightBox: boxOn(view?.picture ?? photo, corners),
+  };
+}
+
+async function examineView(
+  photo: Picture,
+  view: Warped | undefined,
+  words: PrintedWord[] = [],
+): Promise<Examined> {
+  const print = findPrint(view?.picture ?? photo);
+  const read = readerOf(print, words);
+  const page = await readLabels(print, read);
+  const found = await findQuestions(page, read);
+  if (!found.length)
+    return { questions: [], passages: [], headings: [], pageNumber: null };
+
+  const numbers = mendNumbers(found.map(({ number }) => number));
+  const shared = found.map(({ after }, at) => {
+    const [first, last] = after?.range ?? [0, Infinity];
+    const number = numbers[at] ?? first;
+    return number >= first && number <= last ? after : undefined;
+  });
+  const passages = [...new Set(shared)].filter(
+    (passage) => passage !== undefined,
+  );
+  const body = hull([...found, ...passages].flatMap(({ parts }) => parts));
+  return {
+    questions: found.map(({ parts }, at) => ({
+      ...regionOf(parts, photo, view),
+      number: numbers[at] ?? null,
+      passage: shared[at] ? passages.indexOf(shared[at]) : null,
+    })),
+    passages: passages.map(({ parts }) => regionOf(parts, photo, view)),
+    headings: await readHeadings(page, body, read),
+    pageNumber: findPageNumber(page, body),
+  };
+}
+
+/** Finds the questions on a stored image. `words` is the text layer of the PDF page that it shows. */
+export async function examinePage({
+  content,
+  words,
+}: {
+  content: Uint8Array;
+  words?: PrintedWord[] | null;
+}): Promise<Examined> {
+  const photo = await pictureOf(sharp(content));
+  if (words?.length) {
+    const examined = await examineView(photo, undefined, words);
+    // Some PDFs have a scrambled text layer; those are read like any picture.
+    if (examined.questions.length) return examined;
+  }
+
+  let chosen: { view: Warped; examined: Examined } | undefined;
+  for await (const view of straightViews(photo)) {
+    const examined = await examineView(photo, view);
+    if (!chosen || examined.questions.length) chosen = { view, examined };
+    if (examined.questions.length) break;
+  }
+  if (!chosen) return examineView(photo, undefined);
+  const { picture, mesh } = chosen.view;
+  return {
+    ...chosen.examined,
+    straight: { ...(await toJpeg(sharpOf(picture))), mesh: mesh.map(rounded) },
+  };
+}
