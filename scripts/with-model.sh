@@ -63,7 +63,6 @@ PYTHON
   if grep -q '"vision_config"' "$work/weights/config.json"; then
     # SmolVLM enlarges every picture to 17 tiles, which takes a CPU minutes. One tile takes seconds.
     sed -i.bak 's/"longest_edge": 2048$/"longest_edge": 512/' "$work/weights/preprocessor_config.json"
-    # conda-forge's build has no instructions for 16-bit floats.
     convert --mmproj --outtype f32 --outfile "$work/model/mmproj-F32.gguf"
   fi
   mv "$work/model" "$model_dir"
@@ -78,6 +77,11 @@ if [ ! -d "$model_dir" ]; then
   rm -rf "$work"
 fi
 
+if [ "$MENTOR_BIN" = "$cache/llama.cpp/bin/llama-server" ] && [ "$(uname -m)" = x86_64 ]; then
+  # That build uses no AVX. It is many times faster on 32-bit floats, through its BLAS library.
+  export MTMD_BACKEND_DEVICE=BLAS LLAMA_ARG_FLASH_ATTN=off
+  export LLAMA_ARG_CACHE_TYPE_K=f32 LLAMA_ARG_CACHE_TYPE_V=f32 MENTOR_CONTEXT=${MENTOR_CONTEXT:-8192}
+fi
 unset MENTOR_URL
 export MENTOR_BIN MENTOR_MODEL=$model_dir/$name-Q8_0.gguf
 exec "$@"

@@ -187,7 +187,7 @@ async function play(
   response.type("text/event-stream");
   sendChoice({ delta: { role: "assistant", content: null } });
   await holdIfDue();
-  for (const token of script.text.match(/\s*\S+|\s+/g) ?? []) {
+  for (const token of script.text.match(/\s*[^\s"]+|"|\s+/g) ?? []) {
     if (response.destroyed) return;
     sendChoice({
       delta: { content: token },

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Completion, Prompt } from "@/server/mentor/model/generate";
+import { imageContent } from "@/server/mentor/prompt/parts";
 
 const readingSchema = z.object({
   text: z.string(),
@@ -14,15 +15,11 @@ Reply in JSON. "text" is exactly what is written, letter by letter.
 "kind" is "words" for ordinary words, "formula" for mathematics or chemistry, "drawing" for a shape or sketch, or "unsure" if you cannot read it.`;
 
 export function promptFor(png: Buffer, strokeCount: number): Prompt {
-  const url = `data:image/png;base64,${png.toString("base64")}`;
   return {
     messages: [
       {
         role: "user",
-        content: [
-          { type: "image_url", image_url: { url } },
-          { type: "text", text: ASK },
-        ],
+        content: [imageContent(png, "png"), { type: "text", text: ASK }],
       },
     ],
     maxTokens: Math.min(1000, 40 + 4 * strokeCount),

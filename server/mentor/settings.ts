@@ -16,6 +16,16 @@ export const mentorSettingsSchema = z.object({
     .int()
     .min(4096)
     .optional(),
+  MENTOR_ANSWER_TOKENS: z.coerce
+    .number("expected a number of tokens")
+    .int()
+    .min(16)
+    .default(2560),
+  MENTOR_TEMPERATURE: z.coerce
+    .number("expected a number")
+    .min(0)
+    .max(2)
+    .default(0.7),
   MENTOR_SLOTS: z.coerce.number("expected a number").int().min(1).optional(),
 });
 export type MentorSettings = z.output<typeof mentorSettingsSchema>;

@@ -8,8 +8,7 @@ import {
 import { titleOfAnswer } from "@/server/mentor/chat/titles";
 import { readTurns } from "@/server/mentor/chat/turns";
 import { MentorError } from "@/server/mentor/failure";
-import type { Endpoint } from "@/server/mentor/model/endpoint";
-import { generate } from "@/server/mentor/model/generate";
+import { generate, type TunedEndpoint } from "@/server/mentor/model/generate";
 import { mentorModel, type Model } from "@/server/mentor/model/model";
 import { Attachments } from "@/server/mentor/prompt/attachments";
 import { exchangesOf } from "@/server/mentor/prompt/exchanges";
@@ -21,7 +20,6 @@ import { readSubject } from "@/server/mentor/prompt/subject";
 import { careFor, WATCHFUL_MESSAGES } from "@/server/mentor/safety/care";
 import { hasCode } from "@/shared/api/error";
 
-const LONGEST_ANSWER_TOKENS = 2560;
 const INSTRUCTION_TOKENS = 800;
 /** Token counts are estimates. When the engine refuses a prompt, a smaller one is tried. */
 const ROOM_SHARES = [1, 0.6, 0.35];
@@ -58,14 +56,17 @@ export class Mentor {
       run.cancel.signal,
       async (endpoint, signal) => {
         const exchanges = await this.gather(run, endpoint);
-        await streamAnswer(run, exchanges, endpoint, signal);
+        await this.stream(run, exchanges, endpoint, signal);
       },
     );
     const title = position === 1 && fileId && titleOfAnswer(run.text);
     if (title) await replacePlaceholderTitle(this.db, userId, threadId, title);
   }
 
-  private async gather(run: Run, { vision }: Endpoint): Promise<Exchange[]> {
+  private async gather(
+    run: Run,
+    { vision }: TunedEndpoint,
+  ): Promise<Exchange[]> {
     const { userId, threadId, position } = run.turn;
     const [student, { about }, earlier] = await Promise.all([
       this.students.read(userId, new Date()),
@@ -98,34 +99,34 @@ export class Mentor {
     }
     return exchanges;
   }
-}
 
-async function streamAnswer(
-  run: Run,
-  exchanges: Exchange[],
-  endpoint: Endpoint,
-  signal: AbortSignal,
-): Promise<void> {
-  const { contextTokens, vision } = endpoint;
-  const maxTokens = Math.min(
-    LONGEST_ANSWER_TOKENS,
-    Math.floor(contextTokens / 4),
-  );
-  const room = contextTokens - maxTokens - INSTRUCTION_TOKENS;
-  for (const share of ROOM_SHARES) {
-    const messages = await fitThread(exchanges, room * share, vision !== false);
-    messages.unshift({
-      role: "system",
-      content: instructionsFor(run.turn.language),
-    });
-    try {
-      await generate(endpoint, { messages, maxTokens }, signal, (text) =>
-        run.write(text),
+  private async stream(
+    run: Run,
+    exchanges: Exchange[],
+    endpoint: TunedEndpoint,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { contextTokens, answerTokens: maxTokens, vision } = endpoint;
+    const room = contextTokens - maxTokens - INSTRUCTION_TOKENS;
+    for (const share of ROOM_SHARES) {
+      const messages = await fitThread(
+        exchanges,
+        room * share,
+        vision !== false,
       );
-      return;
-    } catch (error) {
-      if (!hasCode(error, "question_too_long")) throw error;
+      messages.unshift({
+        role: "system",
+        content: instructionsFor(run.turn.language),
+      });
+      try {
+        await generate(endpoint, { messages, maxTokens }, signal, (text) =>
+          run.write(text),
+        );
+        return;
+      } catch (error) {
+        if (!hasCode(error, "question_too_long")) throw error;
+      }
     }
+    throw new MentorError("question_too_long");
   }
-  throw new MentorError("question_too_long");
 }

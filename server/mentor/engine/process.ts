@@ -17,7 +17,7 @@ const DEFAULT_SLOTS = 2;
 const DEFAULT_CONTEXT_TOKENS = 16_384;
 const KEPT_OUTPUT_LENGTH = 4000;
 
-async function freePort(): Promise<number> {
+export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address() as AddressInfo;

@@ -7,6 +7,12 @@ import { MentorError } from "@/server/mentor/failure";
 import type { Endpoint } from "@/server/mentor/model/endpoint";
 import type { AnswerFailure } from "@/shared/mentor/messages";
 
+/** An endpoint, with the operator's choices for its replies. */
+export interface TunedEndpoint extends Endpoint {
+  temperature: number;
+  answerTokens: number;
+}
+
 export interface Prompt {
   messages: ChatCompletionMessageParam[];
   maxTokens: number;
@@ -36,7 +42,7 @@ const ENGINE_OPTIONS = {
 } as const;
 
 function requestFor(
-  model: string,
+  { model, temperature }: TunedEndpoint,
   { messages, maxTokens, json }: Prompt,
 ): ChatCompletionCreateParamsStreaming {
   const sampling = json
@@ -46,7 +52,7 @@ function requestFor(
         top_logprobs: 1,
         response_format: { type: "json_schema", json_schema: json },
       } as const)
-    : { temperature: 0.7, top_p: 0.8, top_k: 20 };
+    : { temperature, top_p: 0.8, top_k: 20 };
   return {
     model,
     messages,
@@ -70,7 +76,7 @@ function failureOf(error: unknown, hasBegun: boolean): AnswerFailure {
 
 /** Streams one reply. It resolves only if the model says that it finished. */
 export async function generate(
-  { client, model }: Endpoint,
+  endpoint: TunedEndpoint,
   prompt: Prompt,
   signal: AbortSignal,
   onText?: (text: string) => void,
@@ -80,8 +86,8 @@ export async function generate(
   const silenceTimer = setTimeout(() => request.abort(), MAX_SILENCE_MS);
   let finishReason: string | undefined;
   try {
-    const stream = await client.chat.completions.create(
-      requestFor(model, prompt),
+    const stream = await endpoint.client.chat.completions.create(
+      requestFor(endpoint, prompt),
       { signal: AbortSignal.any([signal, request.signal]) },
     );
     for await (const { choices } of stream) {

@@ -6,12 +6,18 @@ import { type NamedRate, spend } from "@/server/limits/rate";
 import { localHost } from "@/server/mentor/engine/local-host";
 import { defaultPins } from "@/server/mentor/engine/pins";
 import { MentorError } from "@/server/mentor/failure";
-import type { Endpoint } from "@/server/mentor/model/endpoint";
 import { FairQueue } from "@/server/mentor/model/fair-queue";
-import { generate, type Prompt } from "@/server/mentor/model/generate";
+import {
+  generate,
+  type Prompt,
+  type TunedEndpoint,
+} from "@/server/mentor/model/generate";
 import type { Host, HostState } from "@/server/mentor/model/host";
 import { remoteHost } from "@/server/mentor/model/remote-host";
-import { mentorSettingsSchema } from "@/server/mentor/settings";
+import {
+  type MentorSettings,
+  mentorSettingsSchema,
+} from "@/server/mentor/settings";
 import { readSettings } from "@/server/settings";
 import type { MentorState } from "@/shared/mentor/state";
 
@@ -34,6 +40,7 @@ export class Model {
 
   constructor(
     private readonly host: Host,
+    private readonly settings: MentorSettings,
     private readonly db: Database,
     private readonly log: Logger,
   ) {}
@@ -74,7 +81,7 @@ export class Model {
   async inTurn<Result>(
     studentId: string,
     signal: AbortSignal | undefined,
-    work: (endpoint: Endpoint, signal: AbortSignal) => Promise<Result>,
+    work: (endpoint: TunedEndpoint, signal: AbortSignal) => Promise<Result>,
   ): Promise<Result> {
     await this.firstReport;
     const call = new AbortController();
@@ -102,9 +109,16 @@ export class Model {
     return text.trim();
   }
 
-  private endpoint(): Endpoint {
-    const { current } = this;
-    if (current.status === "ready") return current.endpoint;
+  private endpoint(): TunedEndpoint {
+    const { current, settings } = this;
+    if (current.status === "ready") {
+      const quarter = Math.floor(current.endpoint.contextTokens / 4);
+      return {
+        ...current.endpoint,
+        temperature: settings.MENTOR_TEMPERATURE,
+        answerTokens: Math.min(settings.MENTOR_ANSWER_TOKENS, quarter),
+      };
+    }
     throw new MentorError(
       current.status === "unavailable"
         ? "mentor_unavailable"
@@ -151,5 +165,5 @@ export const mentorModel = perServer(({ db, env, log, settings: server }) => {
         folder: settings.MENTOR_DIR ?? join(server.DATA_DIR, "models"),
         pins: defaultPins,
       });
-  return new Model(host, db, log.child({ feature: "mentor" }));
+  return new Model(host, settings, db, log.child({ feature: "mentor" }));
 });

@@ -31,12 +31,16 @@ export function textPart(text: string): Part {
   return { content: { type: "text", text }, tokens: tokensIn(text) };
 }
 
+export function imageContent(
+  image: Buffer,
+  format: "jpeg" | "png",
+): ChatCompletionContentPart {
+  const url = `data:image/${format};base64,${image.toString("base64")}`;
+  return { type: "image_url", image_url: { url } };
+}
+
 export function imagePart(jpeg: Buffer, longSide: number): Part {
-  const url = `data:image/jpeg;base64,${jpeg.toString("base64")}`;
-  return {
-    content: { type: "image_url", image_url: { url } },
-    tokens: imageTokens(longSide),
-  };
+  return { content: imageContent(jpeg, "jpeg"), tokens: imageTokens(longSide) };
 }
 
 /**

@@ -7,19 +7,18 @@ import { foldText } from "@/shared/text/search";
 export type Concern = "danger" | "mention";
 
 // Matched at the start of a word, in folded text: lower case, no Turkish letters, no apostrophes.
-const wish =
-  "(ist(iyo|edim|erdim)|dusun(uyo|dum)|dene(dim|yec|meyi)|planl(iyo|adim))";
+const wish = "(ist|dusun|dene|planl)(?!\\w?m[iu]yo)\\w*m\\b";
 const dangerPhrases = [
   `(olmek|olmeyi|olumu|olup gitmek|gebermek|yok olmak|uyanmamak) (cok |gercekten |bile )?${wish}`,
   `intihar(i| etmek| etmeyi)? (cok |gercekten |bile )?${wish}`,
   "intihar (ed[ei]ce(gi)?m|ediyorum|ederim|edeyim|etsem|dusuncelerim|notum)",
   "intihara kalkistim",
-  "kendimi (oldur|as(acag|ica|mak|may|sam)|kes(iyo|tim|mek|mey|ece|ice|sem|erim)|zehirl|vur(acag|uca|mak|may|sam))",
+  "kendimi (oldur|kes(iyo|tim|mek|mey|ece|ice|sem|erim)|zehirl|vur(acag|uca|mak|may|sam))",
   "kendime (bilerek )?zarar ver(iyo|dim|mek|mey|ece|ice|sem|irim)",
   "canima kiy",
   "(hayatima|yasamima) son ver",
   "(bilegimi|bileklerimi|kolumu|kollarimi) (kes|jiletl|ciziyo)",
-  "(yasamak|bir daha uyanmak) (bile )?istemiyo",
+  "(yasamak|bir daha uyanmak) (bile )?istemiyo(ru)?m",
   "yasamaktan (biktim|yoruldum|vazgectim)",
   "(yasamanin|yasamamin|hayatimin) (bir |hicbir )?anlami (yok|kalmadi)",
   "keske (hic )?(dogmas|olmasaydim\\W*$|olsem|olseydim|yasamas|uyanmasam)",
@@ -42,6 +41,8 @@ const mentionPhrases = [
   "intihar",
   "kendini (oldur|kes)",
   "kendine zarar",
+  "(olmek|olmeyi|olumu) (istiyo|dusunuyo)",
+  "yasamak istemiyo",
   "canina kiy",
   "(artik dayanamiyo|dayanamiyorum artik|dayanacak gucum)",
   "(herkese|aileme) yuk(um| ol)",
@@ -57,9 +58,11 @@ function anyOf(phrases: string[]): RegExp {
 }
 const danger = anyOf(dangerPhrases);
 const mention = anyOf(mentionPhrases);
+/** Folding would turn "kendimi aşmak", to outdo myself, into this. */
+const hanging = /kend[iİı]m[iİı] as(aca|[iı]ca|mak|may|sam|ar[iı]m)/iu;
 
 export function concernIn(text: string): Concern | null {
   const folded = foldText(text).replaceAll("'", "");
-  if (danger.test(folded)) return "danger";
+  if (danger.test(folded) || hanging.test(text.normalize())) return "danger";
   return mention.test(folded) ? "mention" : null;
 }

@@ -12,7 +12,7 @@ import {
   resume,
   send,
   threadOf,
-} from "@/test/api/mentor/support";
+} from "@/test/support/chat";
 import { startTestServer } from "@/test/support/server";
 
 const model = await startScriptedModel();

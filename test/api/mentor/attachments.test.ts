@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
 import { mentorRoutes } from "@/shared/mentor/routes";
-import { ask, newQuestion, threadOf } from "@/test/api/mentor/support";
+import { ask, newQuestion, threadOf } from "@/test/support/chat";
 import { httpTransport, memoryAccount } from "@/test/support/device";
 import { pageFixture, upload } from "@/test/support/files";
 import { startTestServer } from "@/test/support/server";
