@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PlanDay } from "@/components/plan/plan-day";
 import { Button } from "@/components/ui/button";
 import { Figures } from "@/components/ui/figures";
+import { Row, RowGroup } from "@/components/ui/row";
 import { useFormat } from "@/hooks/ui/use-format";
 import { weekdayModes } from "@/shared/plan/calendar";
 import { type Week, weekGoal } from "@/shared/plan/week";
