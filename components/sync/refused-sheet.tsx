@@ -86,7 +86,7 @@ function RefusedRecord({
   const record = useRecord(kind, row.id);
   const name = t(`kinds.${kind}`);
   const title = record
-    ? `${name} · ${format.date(localDay(record.updatedAt))}`
+    ? `${name} · ${format.date(localDay(record.updatedAt), "short")}`
     : name;
   return <RefusedRow title={title} {...row} />;
 }

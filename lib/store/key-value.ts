@@ -13,5 +13,5 @@ export interface KeyValueStorage {
   ): Promise<void>;
   clear(): Promise<void>;
   /** Reports keys that another browser tab changed. Returns a function that stops it. */
-  watch?(listener: (keys: string[]) => void): () => void;
+  watch?(listener: (keys: string[]) => void): (() => void) | undefined;
 }

@@ -7,6 +7,7 @@ import { AccountCache } from "@/lib/store/cache";
 import { Clock } from "@/lib/store/clock";
 import type { KeyValueStorage } from "@/lib/store/key-value";
 import { recordKey } from "@/lib/store/keys";
+import { withPacks } from "@/lib/store/packs";
 import { RecordStore } from "@/lib/store/record-store";
 import { Replica } from "@/lib/store/replica";
 import type { Views } from "@/lib/store/views";
@@ -34,19 +35,21 @@ export class Account {
   readonly sync: SyncEngine;
   readonly status: StoreApi<SyncStatus>;
   private readonly clock: Clock;
+  private readonly storage: KeyValueStorage;
   private readonly replica: Replica;
   private readonly uploads: UploadQueue;
 
   constructor(private readonly device: Device) {
-    const clock = new Clock(device.now);
-    this.clock = clock;
-    this.replica = new Replica(device.storage, clock, device.newId);
-    const parts = { ...device, clock, replica: this.replica };
+    this.clock = new Clock(device.now);
+    this.storage = withPacks(device.storage);
+    const { clock, storage } = this;
+    this.replica = new Replica(storage, clock, device.newId);
+    const parts = { ...device, clock, storage, replica: this.replica };
     this.uploads = new UploadQueue(parts);
     this.store = new RecordStore(this.replica);
     this.views = this.replica.views;
     this.files = new DeviceFiles(parts, this.uploads);
-    this.cache = new AccountCache(device.storage, this.replica);
+    this.cache = new AccountCache(storage, this.replica);
     this.sync = new SyncEngine(parts, this.uploads);
     this.status = watchStatus(this.replica, this.sync, this.uploads);
   }
@@ -60,7 +63,7 @@ export class Account {
 
   /** Keeps this tab in step with the others. Returns a function that stops it. */
   followOtherTabs(): (() => void) | undefined {
-    return this.device.storage.watch?.((keys) => {
+    return this.storage.watch?.((keys) => {
       void this.replica.reread(keys);
       if (keys.some((key) => key.startsWith(UPLOADS))) void this.uploads.load();
     });

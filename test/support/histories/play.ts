@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { withPacks } from "@/lib/store/packs";
 import type { Write } from "@/lib/store/record-store";
 import type { Database } from "@/server/database/database";
 import { fileIdsIn } from "@/shared/sync/file-ids";
@@ -100,7 +101,7 @@ class World {
   async check() {
     const newcomer = new Phone("newcomer", this.backend);
     await newcomer.sync();
-    const stored = async (phone: Phone) => new Map(await phone.disk.scan("r/"));
+    const stored = async (phone: Phone) => new Map(await withPacks(phone.disk).scan("r/"));
     for (const phone of this.phones) {
       const { pending, problem } = phone.account.status.getState();
       assert.deepEqual({ pending, problem }, { pending: 0, problem: null });
