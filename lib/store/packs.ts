@@ -74,7 +74,8 @@ class Lookup {
   /** Own rows are written before packs, so a record that leaves its pack is never in neither. */
   write(changes: Change[]): Change[] {
     const ownRows = changes.filter(
-      ([key, value]) => this.unpacked.has(key) || !this.packOf(key)?.take(key, value),
+      ([key, value]) =>
+        this.unpacked.has(key) || !this.packOf(key)?.take(key, value),
     );
     const packs = [...this.packs.values()].filter(({ isChanged }) => isChanged);
     return [...ownRows, ...packs.map((pack) => pack.toChange())];
@@ -93,7 +94,9 @@ export function withPacks(rows: KeyValueStorage): KeyValueStorage {
   async function scan(prefix: string): Promise<[string, string][]> {
     const around = packKeyOf(prefix);
     const isInsidePack = around !== undefined && around !== prefix;
-    const packs = isInsidePack ? [new Pack(around, (await rows.get([around]))[0])] : [];
+    const packs = isInsidePack
+      ? [new Pack(around, (await rows.get([around]))[0])]
+      : [];
     const values = new Map<string, string>();
     for (const [key, text] of await rows.scan(prefix)) {
       if (packKeyOf(key) === key) packs.push(new Pack(key, text));
@@ -112,7 +115,9 @@ export function withPacks(rows: KeyValueStorage): KeyValueStorage {
     const texts = await rows.get(packKeys);
     return [
       ...rowKeys.filter((key) => packKeyOf(key) !== key),
-      ...packKeys.flatMap((key, index) => [...new Pack(key, texts[index]).values.keys()]),
+      ...packKeys.flatMap((key, index) => [
+        ...new Pack(key, texts[index]).values.keys(),
+      ]),
     ];
   }
 
@@ -124,9 +129,12 @@ export function withPacks(rows: KeyValueStorage): KeyValueStorage {
     },
     update(keys, decide) {
       const lookup = new Lookup(keys);
-      return rows.update(lookup.rowKeys, (found) => lookup.write(decide(lookup.read(found))));
+      return rows.update(lookup.rowKeys, (found) =>
+        lookup.write(decide(lookup.read(found))),
+      );
     },
     clear: () => rows.clear(),
-    watch: (listener) => rows.watch?.((rowKeys) => void keysIn(rowKeys).then(listener)),
+    watch: (listener) =>
+      rows.watch?.((rowKeys) => void keysIn(rowKeys).then(listener)),
   };
 }

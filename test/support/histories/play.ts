@@ -101,7 +101,8 @@ class World {
   async check() {
     const newcomer = new Phone("newcomer", this.backend);
     await newcomer.sync();
-    const stored = async (phone: Phone) => new Map(await withPacks(phone.disk).scan("r/"));
+    const stored = async (phone: Phone) =>
+      new Map(await withPacks(phone.disk).scan("r/"));
     for (const phone of this.phones) {
       const { pending, problem } = phone.account.status.getState();
       assert.deepEqual({ pending, problem }, { pending: 0, problem: null });

@@ -16,7 +16,7 @@ const MISTAKES = scopePrefix("mistakeItem");
 function device() {
   const storage = new MemoryStorage();
   const restart = () => memoryAccount({ storage });
-  return { storage, restart, ...restart() };
+  return { ...restart(), storage, restart };
 }
 
 test("a write shows at once, and survives a restart once its promise resolves", async () => {
