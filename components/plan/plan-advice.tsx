@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { PaceNotice } from "@/components/plan/pace-notice";
 import { subjectLook } from "@/components/study/subject-look";
@@ -14,10 +14,12 @@ import { findTopic } from "@/shared/syllabus/syllabus";
 
 const MOST_OFFERS_SHOWN = 3;
 
+// Both read the whole history, so they are deferred: a tick is drawn first.
+
 export function PaceAdvice(): ReactNode {
   const { t } = useTranslation("study");
   const navigation = useNavigation();
-  const state = usePlanState();
+  const state = useDeferredValue(usePlanState());
   if (!state) return null;
   return (
     <PaceNotice
@@ -33,7 +35,7 @@ export function PaceAdvice(): ReactNode {
 /** Offers to tick the topics whose tasks are all done. */
 export function FinishOffers(): ReactNode {
   const { t } = useTranslation("study");
-  const state = usePlanState();
+  const state = useDeferredValue(usePlanState());
   const finish = useFinishTopics();
   const topicIds = useMemo(
     () => (state ? topicsReadyToTick(studentOf(state), state.today) : []),

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -10,7 +10,7 @@ import type { Day } from "@/shared/time/day";
 
 /** Reads the whole study log, so show it once the rest of the screen has what it needs. */
 export function LiveStreakBadge({ today }: { today: Day }): ReactElement {
-  const logs = useRecords("studyLog");
+  const logs = useDeferredValue(useRecords("studyLog"));
   const streak = useMemo(() => logs && streakOf(logs, today), [logs, today]);
   return <StreakBadge today={today} streak={streak} />;
 }

@@ -37,7 +37,13 @@ const FEWEST_QUESTIONS = 0.05;
 const MINUTES_FOR_ANY_TOPIC = 75;
 const MINUTES_FOR_ONE_QUESTION = 105;
 
+const courses: Record<string, Course> = {};
+
 export function courseOf(track: Track): Course {
+  return (courses[track.id] ??= buildCourse(track));
+}
+
+function buildCourse(track: Track): Course {
   const worth = questionsBySubject(track);
   const subjects = track.subjects.map((subject) => {
     const questions = worth.get(subject.id) ?? 0;

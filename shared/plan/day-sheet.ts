@@ -11,7 +11,7 @@ import type { PlannedTask, Work } from "./task";
 export class DaySheet {
   readonly tasks: PlannedTask[];
   readonly budget: number;
-  readonly depth: number;
+  private knownDepth?: number;
   private readonly idPrefix: string;
 
   constructor(
@@ -21,8 +21,11 @@ export class DaySheet {
   ) {
     this.tasks = [...done];
     this.budget = budgetOn(student.profile, day);
-    this.depth = depthOn(student, day);
     this.idPrefix = idInWeek(day, day);
+  }
+
+  get depth(): number {
+    return (this.knownDepth ??= depthOn(this.student, this.day));
   }
 
   get room(): number {

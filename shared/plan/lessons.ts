@@ -15,8 +15,7 @@ const PULL_LASTS_DAYS = 7;
 /** Shares the rest of the day among the subjects whose turn it is. */
 export function addLessons(sheet: DaySheet): void {
   if (sheet.isFull) return;
-  const queues = subjectsByTurn(sheet);
-  const count = subjectCount(sheet);
+  const { queues, count } = lineUp(sheet);
   const weights = queues
     .slice(0, count)
     .map(({ subject }) => emphasisOn(sheet.student, subject.id));
@@ -69,15 +68,19 @@ function subjectsIn(minutes: number): number {
   return 1 + ANOTHER_SUBJECT_FROM.filter((from) => minutes >= from).length;
 }
 
-function subjectCount(sheet: DaySheet): number {
+/** The subjects in turn, and how many of them share the day. A long day gets a second subject. */
+function lineUp(sheet: DaySheet): { queues: SubjectQueue[]; count: number } {
+  const queues = subjectsByTurn(sheet);
+  const count = subjectsIn(sheet.room);
   const held = new Set(
     sheet.tasks.flatMap((task) => sheet.subjectOf(task) ?? []),
   );
-  const mustMix =
-    held.size < 2 &&
-    sheet.budget >= MIXED_DAY_MINUTES &&
-    sheet.room >= TWO_BLOCKS;
-  return Math.max(subjectsIn(sheet.room), mustMix ? 2 : 1);
+  if (count > 1 || held.size > 1 || sheet.budget < MIXED_DAY_MINUTES)
+    return { queues, count };
+  if (sheet.room >= TWO_BLOCKS) return { queues, count: 2 };
+  const isHeld = ({ subject }: SubjectQueue): number =>
+    Number(held.has(subject.id));
+  return { queues: queues.sort((a, b) => isHeld(a) - isHeld(b)), count };
 }
 
 function addSitting(

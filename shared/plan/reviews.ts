@@ -77,7 +77,8 @@ export function addRecaps(sheet: DaySheet, minutes: number): void {
     .filter(({ id }) => !sheet.holds(id))
     .sort((a, b) => need(b) - need(a));
   let room = Math.min(minutes, sheet.room);
-  for (const { id } of subjects) {
+  // A long day of an exam with few subjects goes round them twice.
+  for (const { id } of [...subjects, ...subjects]) {
     if (room < SHORTEST_BLOCK) return;
     const block = fitBlock(room, sheet.room);
     sheet.add({ topicId: null, kind: "review", covers: id, minutes: block });

@@ -44,6 +44,7 @@ export function subjectsByTurn(sheet: DaySheet): SubjectQueue[] {
 function standingsOf(sheet: DaySheet): Standing[] {
   const { student } = sheet;
   const queues = queuesOf(student);
+  if (queues.length === 0) return [];
   const claims = claimsOf(sheet, queues);
   const recent = recentWork(sheet);
   return queues.flatMap((queue) => {

@@ -34,6 +34,8 @@ export interface Week {
 
 export function weekFrom(records: WeekRecords, today: Day): Week {
   const agenda = agendaOf(records);
+  const plan = activePlan(records.plans);
+  const hasMissed = agenda.some(({ date, done }) => !done && date < today);
   const days = weekOf(today).map((date) => ({
     date,
     tasks: agenda.filter(
@@ -49,9 +51,7 @@ export function weekFrom(records: WeekRecords, today: Day): Week {
       (first, { from = today }) => (from < first ? from : first),
       today,
     ),
-    isPlanned:
-      !!activePlan(records.plans) &&
-      agenda.every(({ date, done }) => done || date >= today),
+    isPlanned: !!plan && (plan.from === today || !hasMissed),
   };
 }
 

@@ -48,7 +48,7 @@ test("Home turns from Sunday to Monday while it is open", async ({ page }) => {
   await expect(page.getByText("99 days left")).toBeVisible();
   await expect(page.getByText("0 min of 14 h")).toBeVisible();
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);
-  await todaysTasks(page).first().click();
+  await todaysTasks(page).last().click();
   await expect(page.getByRole("img", { name: "Monday: 40 min" })).toBeVisible();
   await expect(streak(page, 2)).toBeVisible();
 

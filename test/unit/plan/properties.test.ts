@@ -21,7 +21,7 @@ interface PlannedDay {
 const weeks = fc
   .sample(anyInput, {
     seed: 2027,
-    numRuns: Number(process.env.PLAN_RUNS ?? 400),
+    numRuns: 400,
   })
   .map((input) => ({ input, tasks: planWeek(input) }));
 const days: PlannedDay[] = weeks.flatMap(({ input, tasks }) =>

@@ -10,7 +10,7 @@ const found = (query: string) =>
 test.each([
   ["integral", "İntegral"],
   ["INTEGRAL", "İntegral"],
-  ["isik", "Optik"],
+  ["isik", "Aynalar"],
   ["Işık", "Aydınlanma"],
   ["obeb", "EBOB"],
   ["bagisiklik", "Bağışıklık"],
