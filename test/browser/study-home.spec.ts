@@ -1,6 +1,9 @@
-import { logStudy } from "@/lib/study/log";
+import { logStudy, tickTask } from "@/lib/study/log";
+import { idInWeek } from "@/shared/study/ids";
 import { addDays } from "@/shared/time/day";
+import { seedMistakes } from "@/test/support/mistakes";
 import { createStudent, openAs, today } from "./support/accounts";
+import { card } from "./support/mistakes";
 import {
   openTab,
   press,
@@ -179,4 +182,44 @@ test("a task and a topic ticked offline appear on a second device", async ({
   ).toHaveCount(0);
   await expect(streak(tablet, 1)).toBeVisible();
   await expect.poll(() => todaysMinutes(tablet)).toBe(120);
+});
+
+test("due mistakes are a task inside the daily minutes, and a review task and Topics lead to a topic's own", async ({
+  page,
+}) => {
+  const student = await createStudent({ examType: "LGS" });
+  const topicId = "lgs.din.kader-inanci";
+  const date = addDays(today(), -9);
+  for (const kind of ["study", "practice"] as const) {
+    const task = {
+      id: idInWeek(date, kind),
+      planId: "earlier",
+      date,
+      topicId,
+      kind,
+      minutes: 40,
+      position: 0,
+      endsStep: true,
+    };
+    await tickTask(student.device.store, task, new Date(`${date}T12:00`));
+  }
+  await seedMistakes(student.device, [
+    { topicId, daysOld: 9 },
+    { topicId, daysOld: 9 },
+    { daysOld: 9 },
+  ]);
+  await openAs(page, student);
+  await expect(
+    page.getByRole("button", { name: "Solve your mistakes again" }),
+  ).toContainText(/3 questions.*5 min/);
+  expect(await todaysMinutes(page)).toBe(115);
+
+  await press(page, "Open 2 mistakes");
+  await expect(card(page, 2)).toBeVisible();
+  await expect(card(page, 3)).toHaveCount(0);
+  await press(page, "Back");
+  await openTab(page, "Topics");
+  await page.getByRole("searchbox").fill("kader");
+  await press(page, "2 mistakes");
+  await expect(card(page, 1)).toBeVisible();
 });

@@ -151,3 +151,21 @@ test("a topic whose tasks are done is ticked from Home, and survives a change of
     ).toBeVisible();
   }
 });
+
+test("a weak section in a mock exam leads the day", async ({ page }) => {
+  const student = await createStudent(LGS);
+  await student.device.store.put("mockExam", "mock", {
+    examType: "LGS",
+    paper: "lgs.sinav",
+    date: "2027-01-03",
+    sections: [
+      { section: "lgs.sinav.turkce", correct: 18, wrong: 2, blank: 0 },
+      { section: "lgs.sinav.fen", correct: 6, wrong: 9, blank: 5 },
+    ],
+  });
+  await student.device.sync.run();
+  await openAs(page, student);
+  await expect(todaysTasks(page).first()).toContainText(
+    /Fen Bilimleri.*60 min/,
+  );
+});
