@@ -12,7 +12,12 @@ export default {
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {
-    colors: { transparent: "transparent", ...Object.fromEntries(colors) },
+    colors: {
+      ...Object.fromEntries(colors),
+      transparent: "transparent",
+      // Tailwind colours placeholders with this.
+      gray: { 400: "rgb(var(--color-muted))" },
+    },
     // Android drops a custom font that is given a weight, so each weight is a family of its own.
     fontWeight: {},
     fontFamily: {

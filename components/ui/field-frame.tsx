@@ -49,4 +49,4 @@ export function FieldFrame({
 
 /** 16 points, because iOS Safari zooms in on a smaller field. */
 export const FIELD_TEXT =
-  "min-w-0 flex-1 px-3.5 py-3 font-normal text-[16px] text-foreground web:outline-none web:placeholder:text-muted";
+  "min-w-0 flex-1 px-3.5 py-3 font-normal text-[16px] text-foreground web:outline-none";

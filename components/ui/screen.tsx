@@ -48,6 +48,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >

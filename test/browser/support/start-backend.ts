@@ -3,6 +3,7 @@ import { randomBytes } from "node:crypto";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { startScriptedModel } from "@/dev/model/scripted-model";
+import { createSampleAccounts } from "@/dev/samples/accounts";
 import { exportWeb } from "@/scripts/export-web";
 
 const outDir = ".cache/web-test";
@@ -35,6 +36,8 @@ export default async function startBackend() {
       });
     },
   );
+
+  await createSampleAccounts(process.env.PLAYWRIGHT_TEST_BASE_URL!, new Date());
 
   return async () => {
     server.kill();
