@@ -3,8 +3,6 @@ import { join } from "node:path";
 import { tryLock } from "fs-native-extensions";
 import { DataDirInUse, SetupError } from "@/server/setup-error";
 
-export { DataDirInUse };
-
 /**
  * Two processes on one embedded database would silently lose rows.
  * The system's own lock ends with the process, so a crash leaves none behind.

@@ -2,15 +2,21 @@ import { existsSync, statSync } from "node:fs";
 import { createServer } from "node:http";
 import { join } from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { createApiClient } from "@/dev/api-client";
+import { accountAt, createApiClient } from "@/dev/api-client";
 import { mailboxRoutes } from "@/dev/mail/handlers";
+import { startScriptedModel } from "@/dev/model/scripted-model";
 import { sandboxStoreRoutes } from "@/dev/store/routes";
 import manifest from "@/package.json" with { type: "json" };
 import { drain, listen } from "@/server/http/listen";
 import { authRoutes } from "@/shared/auth/routes";
 import { billingRoutes } from "@/shared/billing/routes";
-import { buildCommandLine } from "@/test/support/command-line";
+import { formulaRoutes } from "@/shared/formulas/routes";
 import { signUpAt } from "@/test/support/accounts";
+import { buildCommandLine } from "@/test/support/command-line";
+import { download, pageFixture, upload } from "@/test/support/files";
+import { fillAccount } from "@/test/support/fill-account";
+import { createScratchDatabase, postgresUrl } from "@/test/support/postgres";
+import { nameOf, routeExamples, send } from "@/test/support/route-examples";
 
 const sorudas = await buildCommandLine();
 afterAll(sorudas.remove);
@@ -142,3 +148,54 @@ test("grant in the wrong folder says so, and makes no database there", async () 
   ).toContain("There is no database in");
   expect(existsSync(DATA_DIR)).toBe(false);
 });
+
+test("the bundle finds its workers and data files: no route breaks in it", async ({
+  onTestFinished,
+}) => {
+  const model = await startScriptedModel();
+  onTestFinished(model.close);
+  const server = await sorudas.serve({ MENTOR_URL: model.url });
+  const student = await signUpAt(server.url, "student");
+  await sorudas.run(["grant", student.user.email, "--days", "1"]);
+  const things = await fillAccount(
+    student,
+    await signUpAt(server.url, "parent"),
+  );
+  for (const example of routeExamples(things).use) {
+    const response = await send(student, example);
+    expect(
+      response.status,
+      `${nameOf(example.route)} ${await response.text()}`,
+    ).toBeLessThan(500);
+  }
+  const { drawings } = await student.call(formulaRoutes.typeset, {
+    body: { formulas: [{ tex: "x^2", display: false }] },
+  });
+  expect(drawings).toEqual([expect.any(Array)]);
+  await server.kill("SIGTERM");
+}, 120_000);
+
+test.runIf(postgresUrl)(
+  "copy-to-postgres carries sessions and files over, and only into an empty database",
+  async ({ onTestFinished }) => {
+    const { url: DATABASE_URL, drop } = await createScratchDatabase(
+      postgresUrl!,
+    );
+    onTestFinished(drop);
+    const copy = () => sorudas.run(["copy-to-postgres"], { DATABASE_URL });
+    const small = await sorudas.serve({});
+    const student = await signUpAt(small.url, "student");
+    const { id } = await upload(student, pageFixture("two-columns.jpg"));
+    const photo = await download(student, id);
+    expect((await copy()).stderr).toContain("Another Sorudaş server is using");
+    await small.kill("SIGTERM");
+
+    expect(await copy()).toMatchObject({ code: 0, stderr: "" });
+    expect((await copy()).stderr).toContain("already has accounts");
+    const grown = await sorudas.serve({ DATABASE_URL });
+    expect(
+      photo.equals(await download(accountAt(grown.url, student), id)),
+    ).toBe(true);
+    await grown.kill("SIGTERM");
+  },
+);
