@@ -5,7 +5,6 @@ import { sessionStore } from "@/lib/session/session";
 import { storeBilling } from "@/modules/store-billing";
 
 jest.mock("@/modules/store-billing", () => {
-  const { fn } = jest.requireActual<typeof import("jest-mock")>("jest-mock");
   const calls = [
     "price",
     "purchase",
@@ -16,7 +15,7 @@ jest.mock("@/modules/store-billing", () => {
     "addListener",
   ];
   return {
-    storeBilling: Object.fromEntries(calls.map((name) => [name, fn()])),
+    storeBilling: Object.fromEntries(calls.map((name) => [name, jest.fn()])),
   };
 });
 jest.mock("@/lib/network/connection", () => ({ isOnline: () => true }));
