@@ -20,8 +20,10 @@ export interface Feature {
   handlers: Handler[];
   /** Runs once the server listens. Long work must go on in the background. */
   start?(): void | Promise<void>;
-  /** Runs when the server stops taking connections, while the database is still open. */
+  /** Runs as the server stops taking connections, to end work that would not end by itself. */
   stop?(): void | Promise<void>;
+  /** Runs after the last request, while the database is still open. */
+  close?(): void | Promise<void>;
   /** Fields to add to `GET /health`. */
   health?(): Record<string, unknown> | Promise<Record<string, unknown>>;
   /** Housekeeping, run every few minutes by every copy of the server. */

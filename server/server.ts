@@ -70,10 +70,15 @@ export async function startServer(
 
   async function stop(): Promise<void> {
     timers.forEach(clearInterval);
-    await Promise.all([
-      drain(http),
-      ...features.map((feature) => feature.stop?.()),
-    ]).finally(close);
+    try {
+      await Promise.all([
+        drain(http),
+        ...features.map((feature) => feature.stop?.()),
+      ]);
+      await Promise.all(features.map((feature) => feature.close?.()));
+    } finally {
+      await close();
+    }
   }
 
   try {

@@ -47,6 +47,6 @@ export function mailboxFeature(mailbox: Mailbox): Feature {
         mailbox.messages(query.to),
       ),
     ],
-    stop: mailbox.close,
+    close: mailbox.close,
   };
 }

@@ -54,7 +54,7 @@ export function passwordResetFeature(context: Context): Feature {
       if (!sendMail)
         log.warn("SMTP_URL is not set, so nobody can reset a password");
     },
-    async stop() {
+    async close() {
       await Promise.all(sending);
     },
     sweep: (now) => dropExpiredResets(db, now),

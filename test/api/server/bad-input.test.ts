@@ -1,5 +1,6 @@
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
+import { rateCounters } from "@/drizzle/schema/limits";
 import { fillAccount } from "@/test/support/fill-account";
 import { nameOf, routeExamples, send } from "@/test/support/route-examples";
 import { startTestServer } from "@/test/support/server";
@@ -63,6 +64,7 @@ test.each(withInput)(
         // An address cannot hold half a character.
         if (part === "params" && JSON.stringify(input).includes("\\ud83d"))
           continue;
+        await server.db.delete(rateCounters);
         const response = await send(caller, { ...example, [part]: input });
         await response.arrayBuffer();
         if (response.status === 500) broke.push(input);
