@@ -6,6 +6,7 @@ import { Chip, ChipRow } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { usePreloadDrawings } from "@/hooks/formulas/use-drawings";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useColors } from "@/hooks/ui/use-colors";
@@ -21,6 +22,8 @@ const FOLLOW_UPS = [
 
 interface EndingProps extends Pick<Answer, "status" | "failure"> {
   id: string;
+  /** The answer before this one, which scrolling up reaches next. */
+  earlierText: string;
   hasText: boolean;
   isLast: boolean;
   act: Act;
@@ -130,6 +133,7 @@ const views = {
 export const AnswerEnding = memo(function AnswerEnding(
   props: EndingProps,
 ): ReactElement {
+  usePreloadDrawings(props.earlierText);
   const Content = views[props.status];
   return (
     <View className="px-4 pb-1">

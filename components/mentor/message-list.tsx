@@ -21,6 +21,7 @@ import type { Chat } from "@/hooks/mentor/use-chat";
 import { useFollowEnd } from "@/hooks/mentor/use-follow-end";
 import { type Act, useTurnActions } from "@/hooks/mentor/use-turn-actions";
 import { type Row, rowsOf } from "@/lib/mentor/rows";
+import { answerBefore } from "@/lib/mentor/turns";
 
 const keyOf = (row: Row): string => row.key;
 const typeOf = (row: Row): string =>
@@ -77,6 +78,7 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
       if (row.type === "asked") return <QuestionBubble {...asked} act={act} />;
       return (
         <AnswerEnding
+          earlierText={answerBefore(conversation.turns, asked.id)}
           id={asked.id}
           status={answer.status}
           failure={answer.failure}
@@ -87,7 +89,7 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
         />
       );
     },
-    [act, ask, fold, folded, lastId],
+    [act, ask, conversation, fold, folded, lastId],
   );
   const header = useMemo(
     () => (

@@ -6,14 +6,13 @@ import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Touchable } from "@/components/ui/touchable";
-import type { QuestionChoice } from "@/hooks/mentor/use-attachment";
 import type { Attachment } from "@/lib/mentor/turns";
 import { intersectionOverUnion } from "@/shared/geometry/box";
 import type { PickedQuestion } from "@/shared/mentor/messages";
 
 interface QuestionPickerProps {
   attachment: Attachment;
-  choices: QuestionChoice[];
+  choices: PickedQuestion[];
   onPick: (pick: PickedQuestion | null) => void;
   onClose: () => void;
 }
@@ -40,7 +39,7 @@ export function QuestionPicker({
       }
     >
       <Picture attachment={{ ...attachment, pick: null }}>
-        {choices.map(({ box, pick }, at) => {
+        {choices.map((pick, at) => {
           const isPicked =
             !!picked && intersectionOverUnion(picked, pick.box) > 0.95;
           return (
@@ -54,7 +53,7 @@ export function QuestionPicker({
                   : t("pick.box", { number: at + 1 })
               }
               className="items-end rounded-md border-[1.5px] border-brand bg-brand/5 p-1"
-              style={placedAt(box)}
+              style={placedAt(pick.box)}
               onPress={() => onPick(pick)}
             >
               <View

@@ -2,6 +2,7 @@ import { useEffect, useSyncExternalStore } from "react";
 import { useCache } from "@/hooks/sync/use-cache";
 import { api } from "@/lib/api/client";
 import { Drawings } from "@/lib/formulas/drawings";
+import { findFormulas } from "@/lib/formulas/find-formulas";
 import { onConnectionChange } from "@/lib/network/connection";
 import type { AccountCache } from "@/lib/store/cache";
 import { type Formula, formulaRoutes } from "@/shared/formulas/routes";
@@ -35,4 +36,17 @@ export function useDrawings(formulas: Formula[]): Pick<Drawings, "get"> {
     return onConnectionChange(load);
   }, [drawings, formulas, waiting]);
   return drawings;
+}
+
+/** Loads the drawings of a text that is about to scroll into view, so that it is laid out only once. */
+export function usePreloadDrawings(markdown: string): void {
+  const drawings = drawingsOf(useCache());
+  useEffect(() => {
+    const afterThisFrame = setTimeout(() => {
+      void drawings.load(
+        findFormulas(markdown).filter((each) => typeof each !== "string"),
+      );
+    });
+    return () => clearTimeout(afterThisFrame);
+  }, [drawings, markdown]);
 }

@@ -2,7 +2,6 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { api } from "@/lib/api/client";
 import type { Attachment } from "@/lib/mentor/turns";
-import { joinBoxes } from "@/shared/geometry/box";
 import type { PickedQuestion } from "@/shared/mentor/messages";
 import type { PageReading } from "@/shared/pages/reading";
 import { pageRoutes } from "@/shared/pages/routes";
@@ -30,25 +29,19 @@ export function useAttachmentUri(
     .uri;
 }
 
-export interface QuestionChoice {
-  pick: PickedQuestion;
-  /** Where to tap for it. */
-  box: PickedQuestion["box"];
-}
-
-/** A question that leans on a shared text is asked together with it. */
-function choicesIn({ questions, passages }: PageReading): QuestionChoice[] {
-  return questions.map(({ box, number, passage }) => {
-    const shared = passage === null ? undefined : passages[passage];
-    const whole = shared ? joinBoxes(box, shared.box) : box;
-    return { box, pick: { page: 1, number, box: whole } };
-  });
+function choicesIn({ questions, passages }: PageReading): PickedQuestion[] {
+  return questions.map(({ box, number, passage }) => ({
+    page: 1,
+    number,
+    box,
+    passage: passage === null ? undefined : passages[passage]?.box,
+  }));
 }
 
 /** The questions on a photo. None while it is being read, or if it cannot be: the whole photo is then asked. */
 export function useQuestionChoices(
   attachment: Attachment | null,
-): QuestionChoice[] {
+): PickedQuestion[] {
   const fileId = attachment?.type === "image" ? attachment.fileId : null;
   const { data } = useQuery({
     queryKey: ["attachment-questions", fileId],

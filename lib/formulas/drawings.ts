@@ -1,7 +1,8 @@
 import {
   type DeviceCache,
   readDrawings,
-  saveDrawing,
+  type SavedDrawing,
+  saveDrawings,
 } from "@/lib/formulas/saved-drawings";
 import {
   type Drawing,
@@ -10,6 +11,7 @@ import {
 } from "@/shared/formulas/routes";
 
 type Typeset = (formulas: Formula[]) => Promise<(Drawing | null)[]>;
+type Found = [key: string, drawing: Drawing | null];
 
 const keyOf = ({ tex, display }: Formula): string =>
   (display ? "$$" : "$ ") + tex;
@@ -76,21 +78,22 @@ export class Drawings {
       const batch = [...this.missing.values()].slice(-MAX_FORMULAS_PER_CALL);
       const drawings = await this.typeset(batch).catch(() => null);
       if (!drawings) break;
-      const found = batch.map(
-        (formula, at) => [keyOf(formula), drawings[at] ?? null] as const,
-      );
+      const found = batch.map((formula, at): Found => [
+        keyOf(formula),
+        drawings[at] ?? null,
+      ]);
+      for (const [key] of found) this.missing.delete(key);
       this.learn(found);
-      for (const [key, drawing] of found) {
-        this.missing.delete(key);
-        // The copy only spares a request, so a full device does without it.
-        if (drawing)
-          await saveDrawing(this.cache, [key, drawing]).catch(() => {});
-      }
+      const drawn = found.filter(
+        (each): each is SavedDrawing => each[1] !== null,
+      );
+      // The copy only spares a request, so a full device does without it.
+      await saveDrawings(this.cache, drawn).catch(() => {});
     }
     this.isFetching = false;
   }
 
-  private learn(found: (readonly [string, Drawing | null])[]): void {
+  private learn(found: Found[]): void {
     for (const [key, drawing] of found) this.known.set(key, drawing);
     if (found.length > 0) this.listeners.forEach((listener) => listener());
   }

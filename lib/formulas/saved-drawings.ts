@@ -29,12 +29,17 @@ export async function readDrawings(
 }
 
 /** A full shelf drops its oldest drawing, which the server can typeset again. */
-export async function saveDrawing(
+export async function saveDrawings(
   cache: DeviceCache,
-  [key, drawing]: SavedDrawing,
+  drawings: SavedDrawing[],
 ): Promise<void> {
-  const shelf = shelfOf(key);
-  const others = parse(await cache.get(shelf)).filter(([each]) => each !== key);
-  const kept = [[key, drawing], ...others].slice(0, SHELF_SIZE);
-  await cache.set(shelf, JSON.stringify(kept));
+  const stored = await cache.getMany(drawings.map(([key]) => shelfOf(key)));
+  const shelves = new Map<string, SavedDrawing[]>();
+  drawings.forEach((saved, at) => {
+    const name = shelfOf(saved[0]);
+    const shelf = shelves.get(name) ?? parse(stored[at] ?? null);
+    shelves.set(name, [saved, ...shelf].slice(0, SHELF_SIZE));
+  });
+  for (const [name, shelf] of shelves)
+    await cache.set(name, JSON.stringify(shelf));
 }

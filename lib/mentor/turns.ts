@@ -72,6 +72,12 @@ export function turnsOf(messages: Message[]): Turn[] {
     }));
 }
 
+export function answerBefore(turns: Turn[], id: string): string {
+  return (
+    turns[turns.findIndex((turn) => turn.id === id) - 1]?.answer.text ?? ""
+  );
+}
+
 /** The photo or PDF that a turn is about: its own, or the latest before it. */
 export function attachmentFor(turns: Turn[], id: string): Attachment | null {
   const upTo = turns.slice(0, turns.findIndex((turn) => turn.id === id) + 1);
