@@ -1,5 +1,5 @@
 import { bottom, hull } from "@/server/pages/edges";
-import { LINE } from "@/server/pages/layout/columns";
+import { isLine } from "@/server/pages/layout/phrases";
 import type { Layout, Option } from "@/server/pages/layout/labels";
 import type { Box } from "@/shared/geometry/box";
 import { intoRows } from "@/shared/pages/rows";
@@ -35,7 +35,7 @@ function startsAnew(
   );
   const hasStem = phrases.some(
     (phrase) =>
-      isBetween(phrase) && phrase.w > LINE * em && phrase.x < margin + 0.6 * em,
+      isBetween(phrase) && isLine(phrase, em) && phrase.x < margin + 0.6 * em,
   );
   if (
     row.some(

@@ -1,24 +1,37 @@
 import { between, bottom, middle, right, within } from "@/server/pages/edges";
 import type { Layout } from "@/server/pages/layout/labels";
+import { isLine } from "@/server/pages/layout/phrases";
 import { around, best } from "@/server/pages/numbers";
 import type { Box } from "@/shared/geometry/box";
 
 /** In ems: how far a column's first option may stand from its left edge. */
 const WIDEST_INDENT = 6;
-/** In ems: a phrase this long is a line of text, not a label or a stray mark. */
-export const LINE = 5;
+const NARROWEST_COLUMN = 12;
 
 const crosses = (box: Box, x: number): boolean => box.x < x && right(box) > x;
 
+/** The part of the page in an area. Frames and bands that run past its sides belong to no question there. */
+function partOf(page: Layout, area: Box): Layout {
+  const slack = 2 * page.em;
+  const fits = (box: Box): boolean =>
+    box.x > area.x - slack && right(box) < right(area) + slack;
+  return {
+    ...page,
+    area,
+    phrases: within(area, page.phrases),
+    badges: within(area, page.badges),
+    numerals: within(area, page.numerals),
+    options: within(area, page.options),
+    rules: within(area, page.rules),
+    drawings: within(area, page.drawings).filter(fits),
+    patches: within(area, page.patches).filter(fits),
+  };
+}
+
 /** The upright line through a point, as far as it runs before a line of text crosses it. */
-function laneThrough(
-  { phrases, em }: Layout,
-  area: Box,
-  x: number,
-  y: number,
-): Box {
-  const lines = within(area, phrases).filter(
-    (phrase) => phrase.w > LINE * em && crosses(phrase, x),
+function laneThrough({ area, phrases, em }: Layout, x: number, y: number): Box {
+  const lines = phrases.filter(
+    (phrase) => isLine(phrase, em) && crosses(phrase, x),
   );
   const top = Math.max(
     area.y,
@@ -32,21 +45,36 @@ function laneThrough(
 }
 
 /** The longest and clearest lane just left of something that may start a column. */
-function laneBefore(page: Layout, area: Box, start: Box): Box {
-  const { em, phrases } = page;
+function laneBefore(page: Layout, start: Box): Box {
+  const { area, em, phrases, options } = page;
   const reach = (WIDEST_INDENT / 2) * em;
   const lanes = around(reach - em / 4, em / 4).map((shift) =>
-    laneThrough(page, area, start.x - reach + shift, middle(start)),
+    laneThrough(page, start.x - reach + shift, middle(start)),
   );
   return best(lanes, (lane) => {
-    const cut = within({ ...area, y: lane.y, h: lane.h }, phrases).filter(
-      (phrase) => crosses(phrase, lane.x),
+    const band = { ...area, y: lane.y, h: lane.h };
+    const cut = within(band, phrases).filter((phrase) =>
+      crosses(phrase, lane.x),
     );
-    return Math.round(lane.h / (8 * em)) - cut.length;
+    const stolen = within(band, options).filter(
+      (option) => option.x > lane.x && right(option) < start.x,
+    );
+    return Math.round(lane.h / (8 * em)) - cut.length - stolen.length;
   })!;
 }
 
-/** Numbers and lines of text that begin just right of the lane. */
+/** What begins just right of the lane. */
+function along<Item extends Box>(lane: Box, items: Item[], em: number): Item[] {
+  return items.filter(
+    (item) =>
+      item.x > lane.x - em / 2 &&
+      item.x < lane.x + (WIDEST_INDENT + 3) * em &&
+      middle(item) > lane.y &&
+      middle(item) < bottom(lane),
+  );
+}
+
+/** Numbers and lines of text along the lane that could open a question. */
 function openingsAlong(
   { numerals, phrases, options, em }: Layout,
   lane: Box,
@@ -56,91 +84,104 @@ function openingsAlong(
       ({ x, y }) =>
         Math.abs(y - box.y) < em && box.x - x < 3 * em && box.x >= x,
     );
-  return [
+  const starts = [
     ...numerals.filter(({ certainty }) => certainty === 1),
-    ...phrases.filter(({ w }) => w > LINE * em),
-  ].filter(
-    (box) =>
-      box.x > lane.x &&
-      box.x < lane.x + (WIDEST_INDENT + 3) * em &&
-      middle(box) > lane.y &&
-      middle(box) < bottom(lane) &&
-      !isOption(box),
-  );
+    ...phrases.filter((phrase) => isLine(phrase, em)),
+  ];
+  return along(lane, starts, em).filter((start) => !isOption(start));
 }
 
-/** Whether questions of their own stand right of the lane, and other text left of it. */
-function partsColumns(
-  page: Layout,
-  area: Box,
-  lane: Box,
-  isRuled: boolean,
-): boolean {
-  const { em, options, phrases } = page;
-  const left = between(area.x, lane.y, lane.x, bottom(lane));
-  const linesLeft = within(left, phrases).filter(
-    ({ w }) => w > LINE * em,
-  ).length;
-  if (linesLeft + within(left, options).length < 3) return false;
+/** Whether the lane has a column on each side, rather than the halves of a table or of a row of options. */
+function partsColumns(page: Layout, lane: Box, isRuled: boolean): boolean {
+  const { area, em } = page;
+  if (Math.min(lane.x - area.x, right(area) - lane.x) < WIDEST_INDENT * em)
+    return false;
+  const left = partOf(page, between(area.x, lane.y, lane.x, bottom(lane)));
+  if (
+    left.phrases.filter((phrase) => isLine(phrase, em)).length +
+      left.options.length <
+    3
+  )
+    return false;
+
   const openings = openingsAlong(page, lane);
-  if (isRuled && openings.length >= 3) return true;
-  const [first] = within(
-    { ...lane, w: (WIDEST_INDENT + 3) * em },
-    options,
-  ).filter((option) => openings.some((opening) => opening.y < option.y));
-  return first !== undefined && (first.letter === 0 || openings.length >= 3);
+  if (
+    isRuled &&
+    openings.length >= 3 &&
+    (left.options.length > 1 || lane.h > 40 * em)
+  )
+    return true;
+  return along(lane, page.options, em).some((option) => {
+    const above = openings.filter(
+      ({ x, y }) => y < option.y && x < option.x + em / 2,
+    );
+    return above.length >= (option.letter === 0 ? 1 : 3);
+  });
 }
 
 /** Leaves out the end of a full-width question above the columns, and the start of one below. */
-function trimLane(page: Layout, area: Box, lane: Box): Box {
-  const { em } = page;
-  const band = { ...area, y: lane.y, h: lane.h };
-  const options = within(band, page.options);
+function trimLane(page: Layout, lane: Box): Box {
+  const { area, em } = page;
+  const { options, numerals } = partOf(page, { ...area, y: lane.y, h: lane.h });
   const margin = Math.min(...options.map(({ x }) => x)) + em / 2;
-  const numbers = within(band, page.numerals).filter(
+  const numbers = numerals.filter(
     ({ x, certainty }) => certainty === 1 && x < margin,
   );
-  const opening = Math.min(
-    ...[...openingsAlong(page, lane), ...numbers].map(({ y }) => y),
+  const rightStart = Math.min(...openingsAlong(page, lane).map(({ y }) => y));
+  const endsAbove = options.filter(
+    (option) =>
+      bottom(option) < rightStart &&
+      (option.x > lane.x || !numbers.some(({ y }) => y < option.y)),
   );
-  const top = options.some((option) => bottom(option) < opening)
-    ? opening - em / 2
-    : lane.y;
+  const wideEnd = Math.max(lane.y, ...endsAbove.map(bottom));
+  const top =
+    Math.min(
+      rightStart,
+      ...numbers.map(({ y }) => y).filter((y) => y > wideEnd),
+    ) -
+    em / 2;
 
   const unanswered = numbers.find(
     ({ y }) => y > (options.at(-1)?.y ?? Infinity),
   );
-  const goesOn = within(area, page.options).some(({ y }) => y > bottom(lane));
+  const goesOn = page.options.some(({ y }) => y > bottom(lane));
   return between(
     lane.x,
-    top,
+    endsAbove.length ? top : lane.y,
     lane.x,
     unanswered && goesOn ? unanswered.y - em / 2 : bottom(lane),
   );
 }
 
-/** Cuts an area into columns and full-width bands, in reading order. */
-export function columnsIn(page: Layout, area: Box, depth = 5): Box[] {
+/** Cuts a page into columns and full-width bands, in reading order. */
+export function columnsOf(page: Layout, depth = 5): Layout[] {
+  const { area, em } = page;
   const starts = [
     ...page.options.filter(({ letter }) => letter === 0),
     ...page.numerals.filter(({ certainty }) => certainty === 1),
   ];
-  const ruled = within(area, page.rules).map((rule) =>
-    laneThrough(page, area, rule.x, middle(rule)),
+  const ruled = page.rules.map((rule) =>
+    laneThrough(page, rule.x, middle(rule)),
   );
-  const open = within(area, starts)
-    .filter(({ x }) => x > area.x + 2 * WIDEST_INDENT * page.em)
-    .map((start) => laneBefore(page, area, start));
+  const open = starts
+    .filter(
+      ({ x }) =>
+        x > area.x + NARROWEST_COLUMN * em &&
+        page.options.some(
+          (option) => Math.abs(option.x - x) < WIDEST_INDENT * em,
+        ),
+    )
+    .map((start) => laneBefore(page, start));
   const gutters = [...ruled, ...open].filter((lane) =>
-    partsColumns(page, area, lane, ruled.includes(lane)),
+    partsColumns(page, lane, ruled.includes(lane)),
   );
   const longest = best(
     gutters,
     (lane) => lane.h * (ruled.includes(lane) ? 1.5 : 1),
   );
-  if (!longest || depth === 0) return [area];
+  if (!longest || depth === 0) return [page];
 
-  const gutter = trimLane(page, area, longest);
+  const gutter = trimLane(page, longest);
   return [
     between(area.x, area.y, right(area), gutter.y),
     between(area.x, gutter.y, gutter.x, bottom(gutter)),
@@ -148,21 +189,5 @@ export function columnsIn(page: Layout, area: Box, depth = 5): Box[] {
     between(area.x, bottom(gutter), right(area), bottom(area)),
   ]
     .filter(({ h }) => h > 0)
-    .flatMap((part) => columnsIn(page, part, depth - 1));
-}
-
-/** The part of the page that stands in one column. Frames and bands that run past it belong to no question. */
-export function columnOf(page: Layout, area: Box): Layout {
-  const slack = 2 * page.em;
-  const fits = (box: Box): boolean =>
-    box.x > area.x - slack && right(box) < right(area) + slack;
-  return {
-    ...page,
-    phrases: within(area, page.phrases),
-    badges: within(area, page.badges),
-    numerals: within(area, page.numerals),
-    options: within(area, page.options),
-    drawings: within(area, page.drawings).filter(fits),
-    patches: within(area, page.patches).filter(fits),
-  };
+    .flatMap((part) => columnsOf(partOf(page, part), depth - 1));
 }

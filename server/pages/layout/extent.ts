@@ -1,49 +1,43 @@
 import { bottom, middle, right, topDown } from "@/server/pages/edges";
-import type { Choices } from "@/server/pages/layout/choices";
-import { LINE } from "@/server/pages/layout/columns";
 import type { Layout } from "@/server/pages/layout/labels";
-import type { Phrase } from "@/server/pages/layout/phrases";
-import { textMargin } from "@/server/pages/layout/starts";
-import { median } from "@/server/pages/numbers";
+import { isLine, type Phrase } from "@/server/pages/layout/phrases";
+import { type Outline, textMargin } from "@/server/pages/layout/starts";
 import type { Box } from "@/shared/geometry/box";
 
 /** In ems: a smaller drawing may be a ring, a tick or a handwritten digit. */
 const SMALLEST_FIGURE = 3.3;
+/** In ems: the blank between two lines of a paragraph, and the widest blank inside a question. */
+const LINE_GAP = 0.6;
+const WIDEST_GAP = 2.6;
+/** In ems: how far above its number a question's figure may stand. */
+const FIGURE_GAP = 1.6;
 
 /** Handwriting is larger or fainter than print. */
 export function isPrinted({ marks }: Phrase, { em, ink }: Layout): boolean {
   const letters = marks.filter(({ h }) => h > 0.4 * em);
   const isLarge = letters.length > 0 && letters.every(({ h }) => h > 1.12 * em);
-  return (
-    !isLarge && Math.max(...marks.map(({ peak }) => peak)) > 0.62 * ink.strength
-  );
-}
-
-export function isFigure({ w, h }: Box, em: number): boolean {
-  return Math.max(w, h) > SMALLEST_FIGURE * em;
+  return !isLarge && marks.some(({ peak }) => peak > 0.62 * ink.strength);
 }
 
 /** The printed things in a column, top to bottom. */
 export function contentOf(column: Layout): Box[] {
-  const { em, phrases, drawings, patches, badges, options } = column;
-  const edge = textMargin(column) - 5 * em;
-  const figures = [...drawings, ...patches].filter(
-    (box) =>
-      isFigure(box, em) &&
-      box.h < 0.7 * column.grey.height &&
-      box.x > edge + 2 * em,
-  );
+  const { em, phrases, drawings, patches, badges, options, grey } = column;
+  const margin = textMargin(column);
+  const isFigure = ({ x, w, h }: Box): boolean =>
+    Math.max(w, h) > SMALLEST_FIGURE * em &&
+    h < Math.min(12 * w, 0.7 * grey.height) &&
+    x > margin - 3 * em;
   return [
     ...phrases.filter((phrase) => isPrinted(phrase, column)),
-    ...figures,
+    ...[...drawings, ...patches].filter(isFigure),
     ...badges,
     ...options,
   ]
-    .filter(({ x }) => x > edge)
+    .filter(({ x }) => x > margin - 5 * em)
     .sort(topDown);
 }
 
-/** Follows the content down from a height for as long as no gap is wider than `gap`. */
+/** Follows the content down from a height, for as long as no blank is wider than `gap`. */
 export function reachDown(
   content: Box[],
   from: number,
@@ -59,7 +53,7 @@ export function reachDown(
   );
 }
 
-export function reachUp(
+function reachUp(
   content: Box[],
   from: number,
   limit: number,
@@ -71,25 +65,58 @@ export function reachUp(
   return -reachDown(mirrored, -from, -limit, gap);
 }
 
-/** Where the last option ends, with its second line, its fraction or its figure. */
-export function endOfChoices(
-  { em }: Layout,
+/** Where a question starts: at its number, or at a figure or formula that stands close above that. */
+export function topOf(
+  column: Layout,
   content: Box[],
-  choices: Choices,
-  lastLetter: number,
+  { numeral, choices }: Outline,
+  floor: number,
+): number {
+  const { em, phrases, options, banners } = column;
+  const start = numeral ?? choices!;
+  const overhead = banners.filter(
+    (banner) =>
+      bottom(banner) < start.y &&
+      banner.x < (numeral ? start.x + em / 2 : start.x - em) &&
+      right(banner) > start.x,
+  );
+  const limit = Math.max(floor, ...overhead.map(bottom));
+  if (!numeral) return reachUp(content, start.y, limit, WIDEST_GAP * em);
+
+  const textEnd = Math.max(
+    ...[...phrases.filter((phrase) => isLine(phrase, em)), ...options].map(
+      right,
+    ),
+  );
+  const own = content.filter(
+    (box) => box.x > numeral.x + 0.8 * em && right(box) < textEnd + 2 * em,
+  );
+  const top = reachUp(own, numeral.y, limit, 0);
+  const raised = reachUp(own, top, limit, FIGURE_GAP * em);
+  // What hangs together with a passage, the header or the question before is not this one's.
+  return reachUp(content, raised, 0, FIGURE_GAP * em) === raised ? raised : top;
+}
+
+/** Where a question ends: under its last option, with that option's second line, fraction or figure. */
+export function endOf(
+  { em, lastLetter }: Layout,
+  content: Box[],
+  { numeral, choices }: Outline,
   limit: number,
 ): number {
+  if (!choices)
+    return reachDown(content, bottom(numeral!), limit, WIDEST_GAP * em);
   const below = content.filter((box) => box.y > choices.y - 3 * em);
-  let end = reachDown(below, bottom(choices), limit, 0.6 * em);
-  // Options whose letters are ringed or blurred follow at the spacing of the others.
+  let end = reachDown(below, bottom(choices), limit, LINE_GAP * em);
+  // Options whose letters are ringed or blurred follow those that could be read.
   const missing =
     lastLetter - Math.max(...choices.options.map(({ letter }) => letter ?? 2));
   for (let row = 0; row < missing; row++) {
     const next = below.find(
       (box) => middle(box) > end && bottom(box) < limit && box.w > em,
     );
-    if (!next || next.y - end > 2.6 * em) break;
-    end = reachDown(below, bottom(next), limit, 0.6 * em);
+    if (!next || next.y - end > WIDEST_GAP * em) break;
+    end = reachDown(below, bottom(next), limit, LINE_GAP * em);
   }
   return end;
 }
@@ -102,19 +129,22 @@ export function partsBetween(
   top: number,
   end: number,
 ): Box[] {
-  const isInside = (box: Box): boolean =>
-    box.y > top - em &&
-    bottom(box) < end + em &&
-    middle(box) > top &&
-    middle(box) < end &&
-    box.x > left - em;
-  const parts = content.filter(isInside).sort((a, b) => a.x - b.x);
+  const parts = content
+    .filter(
+      (box) =>
+        box.y > top - em &&
+        bottom(box) < end + em &&
+        middle(box) > top &&
+        middle(box) < end &&
+        box.x > left - em,
+    )
+    .sort((a, b) => a.x - b.x);
   const isOption = (box: Box): boolean =>
     box.w > 0.8 * em &&
     options.some((option) => Math.abs(middle(option) - middle(box)) < 0.5 * em);
   const sure = phrases.filter(
     (phrase) =>
-      parts.includes(phrase) && (phrase.w > LINE * em || isOption(phrase)),
+      parts.includes(phrase) && (isLine(phrase, em) || isOption(phrase)),
   );
   const edge = parts.reduce(
     (reach, box) =>

@@ -1,5 +1,6 @@
 import { hull, sharedHeight, topDown } from "@/server/pages/edges";
-import type { Phrase } from "@/server/pages/layout/phrases";
+import type { ReadNumber } from "@/server/pages/layout/numbering";
+import { firstWord, type Phrase } from "@/server/pages/layout/phrases";
 import type { Print } from "@/server/pages/layout/print";
 import { best } from "@/server/pages/numbers";
 import type { Reader } from "@/server/pages/text/reader";
@@ -12,16 +13,21 @@ import {
 import type { Box } from "@/shared/geometry/box";
 
 /** A phrase or badge that starts with a number. Its place decides whether that is a question's. */
-export interface Numeral extends Box, NumberLabel {
+export interface Numeral
+  extends Box, ReadNumber, Pick<NumberLabel, "certainty"> {
   phrase?: Phrase;
-  /** Whether it was read with confidence. */
-  isClear: boolean;
 }
 
 /** A phrase that starts with an option's letter. */
 export interface Option extends Box, OptionLabel {}
 
+/** A page, or one column of it, with its labels read. */
 export interface Layout extends Print {
+  area: Box;
+  /** 4 where options run to E, else 3. */
+  lastLetter: number;
+  /** Long lines and bands, such as the one under a header. */
+  banners: Box[];
   numerals: Numeral[];
   options: Option[];
 }
@@ -34,12 +40,19 @@ const CLEAR = 75;
 /** "a)" beside "A)" marks a list inside a question, and "A." is then someone's initial. */
 function inPageStyle(options: Option[]): Option[] {
   const count = (style: Option["style"]): number =>
-    options.filter((option) => option.style === style).length;
+    options.filter((option) => option.style === style && option.letter !== 2)
+      .length;
   const usual = best(
     ["A)", "a)", "A."] as const,
     (style) => count(style) * (style === "A)" ? 2 : 1),
   );
-  return options.filter(({ style }) => style === usual || style === "blurred");
+  // A small c and a capital one look alike.
+  return options.filter(
+    ({ style, letter }) =>
+      style === usual ||
+      style === "blurred" ||
+      (letter === 2 && usual === "a)"),
+  );
 }
 
 /** A blurred label counts only in line with a clear one, since "4)" and "8)" are also numbers. */
@@ -64,7 +77,13 @@ export async function readLabels(print: Print, read: Reader): Promise<Layout> {
   const options: Option[] = [];
 
   async function readStart(phrase: Phrase): Promise<void> {
-    const start = await read.phrase(phrase, LABEL_EMS);
+    const word = firstWord(phrase, em);
+    // A label may touch its text, but most lines that start with a long word are prose.
+    if (word.w > 2.6 * em && phrase.w > 12 * em) return;
+    const start = await read.phrase(
+      word.w < LABEL_EMS * em ? word : phrase,
+      LABEL_EMS,
+    );
     const { text, confidence } = /^(sor|örn|que)/i.test(start.text)
       ? await read.phrase(phrase, 7)
       : start;
@@ -76,7 +95,9 @@ export async function readLabels(print: Print, read: Reader): Promise<Layout> {
         phrase,
         isClear: confidence >= CLEAR,
       });
-    if (option) options.push({ ...hull([phrase]), ...option });
+    // A lone letter names a corner of a figure.
+    if (option && (text.length > 1 || word.marks.length > 1))
+      options.push({ ...hull([phrase]), ...option });
   }
 
   const readable = print.phrases.filter(
@@ -94,9 +115,19 @@ export async function readLabels(print: Print, read: Reader): Promise<Layout> {
         isClear: confidence >= CLEAR,
       });
   }
+  const kept = inGoodCompany(inPageStyle(options), em).sort(topDown);
   return {
     ...print,
+    area: { x: 0, y: 0, w: print.grey.width, h: print.grey.height },
     numerals: numerals.sort(topDown),
-    options: inGoodCompany(inPageStyle(options), em).sort(topDown),
+    options: kept,
+    lastLetter: kept.some(
+      ({ letter, style }) => letter === 4 && style !== "blurred",
+    )
+      ? 4
+      : 3,
+    banners: [...print.drawings, ...print.patches].filter(
+      ({ w, h }) => w > 20 * em && h < 6 * em,
+    ),
   };
 }

@@ -16,8 +16,26 @@ export interface Lettering {
 }
 
 /** In ems. A taller mark is a drawing, a pencil stroke or a headline's letter. */
-export const TALLEST_LETTER = 1.45;
+const TALLEST_LETTER = 1.45;
 const WORD_SPACE = 0.7;
+
+/** A line of text, as opposed to a label or a stray mark. */
+export function isLine({ w }: Box, em: number): boolean {
+  return w > 5 * em;
+}
+
+/** The phrase up to its first space. A bracket or a full stop that stands a little apart still belongs to it. */
+export function firstWord({ x, marks }: Phrase, em: number): Phrase {
+  let end = x;
+  const next = marks.findIndex((mark, at) => {
+    const isStop = at === 1 && end - x < 0.85 * em && mark.w < 0.36 * em;
+    if (mark.x - end > 0.2 * em && end - x > 0.5 * em && !isStop) return true;
+    end = Math.max(end, right(mark));
+    return false;
+  });
+  const word = next < 0 ? marks : marks.slice(0, next);
+  return { ...hull(word), marks: word };
+}
 
 /** Joins each mark to those that follow it on its line within its `reach`. */
 export function chainMarks(

@@ -1,10 +1,11 @@
-import { bottom, middle } from "@/server/pages/edges";
+import { bottom, hull, middle, right, topDown } from "@/server/pages/edges";
 import type { Choices } from "@/server/pages/layout/choices";
-import { LINE } from "@/server/pages/layout/columns";
 import type { Layout, Numeral } from "@/server/pages/layout/labels";
-import { best } from "@/server/pages/numbers";
+import { isLine } from "@/server/pages/layout/phrases";
+import { best, median, quantile } from "@/server/pages/numbers";
 import type { Reader } from "@/server/pages/text/reader";
 import { isNumberedAside, passageHeading } from "@/server/pages/text/wording";
+import { type Box, overlapArea } from "@/shared/geometry/box";
 
 /** A question, known by its number, by its options, or by both. */
 export interface Outline {
@@ -12,35 +13,77 @@ export interface Outline {
   choices?: Choices;
 }
 
-/** Where most of the column's lines and options begin, or a well-used start left of that. */
-export function textMargin({ phrases, options, em }: Layout): number {
-  const starts = [
-    ...phrases.filter(({ w }) => w > LINE * em),
-    ...options.filter(({ letter }) => letter === 0),
-  ].map(({ x }) => x);
-  const support = (x: number): number =>
-    starts.filter((other) => Math.abs(other - x) < 0.4 * em).length;
-  const most = Math.max(...starts.map(support));
-  return Math.min(...starts.filter((x) => support(x) >= 0.5 * most));
+/** Where the column's text begins; a hanging number stands left of it. */
+export function textMargin({ phrases, options, numerals, em }: Layout): number {
+  const firstOptions = options
+    .filter(({ letter }) => letter === 0)
+    .map(({ x }) => x);
+  const numbered = new Set(numerals.map(({ phrase }) => phrase));
+  const lines = phrases.filter((phrase) => isLine(phrase, em));
+  const plain = lines.filter((line) => !numbered.has(line));
+  const starts = (plain.length ? plain : lines).map(({ x }) => x);
+  const indent = firstOptions.length
+    ? median(firstOptions)
+    : quantile(starts, 0.3);
+  return (
+    median(
+      starts.filter((x) => x > indent - 3.5 * em && x < indent + em / 2),
+    ) || indent
+  );
 }
 
-/** Numbers at or left of the text's margin, other than those of instructions and headings. */
+/** Badges, rings and blots where a number should hang. */
+function unreadNumerals(
+  column: Layout,
+  margin: number,
+  read: Numeral[],
+): Numeral[] {
+  const { em, badges, drawings, phrases, options } = column;
+  const small = drawings.filter(
+    ({ w, h }) => Math.max(w, h) < 4.5 * em && Math.min(w, h) > em,
+  );
+  const known: Box[] = [...read, ...options];
+  return [
+    ...badges,
+    ...small,
+    ...phrases.filter(({ w, h }) => w > 0.45 * em && h > 0.6 * em),
+  ]
+    .filter(
+      (box) =>
+        box.x < margin - em &&
+        box.x > margin - 4 * em &&
+        right(box) > margin - 2.2 * em,
+    )
+    .filter((box) => !known.some((other) => overlapArea(box, other) > 0))
+    .map((box) => ({
+      ...hull([box]),
+      value: null,
+      certainty: 0,
+      isClear: false,
+    }));
+}
+
+/** Numbers at or left of the margin, other than those of instructions and headings. */
 async function marginNumerals(
   column: Layout,
+  margin: number,
   read: Reader,
 ): Promise<Numeral[]> {
-  const { em } = column;
-  const margin = textMargin(column);
-  const numerals: Numeral[] = [];
-  for (const numeral of column.numerals) {
-    if (numeral.x > margin + 0.6 * em || numeral.x < margin - 5 * em) continue;
+  const { em, options } = column;
+  const near = column.numerals.filter(
+    ({ x }) => x < margin + 0.6 * em && x > margin - 5 * em,
+  );
+  const numerals = unreadNumerals(column, margin, near);
+  for (const numeral of near) {
+    if (options.some(({ x, y }) => x === numeral.x && y === numeral.y))
+      continue;
     if (numeral.phrase && numeral.w > 3 * em) {
       const { text } = await read.phrase(numeral.phrase, 9);
       if (isNumberedAside(text) || passageHeading(text)) continue;
     }
     numerals.push(numeral);
   }
-  return numerals;
+  return numerals.sort(topDown);
 }
 
 /** Pairs each set of options with the likeliest number above it, and finds numbered questions without options. */
@@ -50,61 +93,56 @@ export async function outlinesIn(
   read: Reader,
 ): Promise<Outline[]> {
   const { em } = column;
-  const numerals = await marginNumerals(column, read);
+  const margin = textMargin(column);
+  const numerals = await marginNumerals(column, margin, read);
   const gaps = [...allChoices, undefined].map((choices, at) => {
     const top = at > 0 ? bottom(allChoices[at - 1]!) : 0;
     const end = choices ? choices.y + em : Infinity;
     return {
       choices,
-      numerals: numerals.filter(
-        (numeral) =>
-          numeral.y > top &&
-          middle(numeral) < end &&
-          !choices?.options.some(
-            ({ x, y }) => x === numeral.x && y === numeral.y,
-          ),
+      candidates: numerals.filter(
+        (numeral) => numeral.y > top && middle(numeral) < end,
       ),
     };
   });
-  const margin = textMargin(column);
-  const hangs = ({ x }: Numeral): boolean => x < margin - 0.6 * em;
 
-  function likelihood(numeral: Numeral, at: number): number {
-    const continues = (step: number): number =>
-      Number(
-        gaps[at + step]?.numerals.some(
-          ({ value }) => value === numeral.value + step,
-        ) ?? false,
-      );
-    return (
-      2 * numeral.certainty +
-      2 * Number(hangs(numeral)) +
-      continues(-1) +
-      continues(1)
+  function likelihood({ x, value, certainty }: Numeral, at: number): number {
+    const hangs = x < margin - 0.6 * em;
+    const neighbours = [-1, 1].filter(
+      (step) =>
+        value &&
+        gaps[at + step]?.candidates.some(
+          (other) => other.value === value + step,
+        ),
     );
+    return 2 * certainty + 2 * Number(hangs) + neighbours.length;
   }
 
-  return gaps.flatMap(({ choices, numerals: candidates }, at) => {
+  return gaps.flatMap(({ choices, candidates }, at): Outline[] => {
     const plausible = candidates.filter(
       (numeral) =>
-        likelihood(numeral, at) >= (choices ? 1.5 : 2) &&
-        (choices || numeral.certainty === 1),
+        likelihood(numeral, at) >= 1.5 && (choices || numeral.certainty === 1),
     );
-    const likeliest = best(plausible, (numeral) => likelihood(numeral, at));
+    const likeliest = best(
+      plausible,
+      (numeral) => likelihood(numeral, at) + numeral.certainty / 10,
+    );
     if (!likeliest) return choices ? [{ choices }] : [];
+    // Numbers that count on from it, in line with it, are questions too.
     const peers = plausible.filter(
       (numeral) =>
-        Math.abs(numeral.x - likeliest.x) < 0.8 * em &&
-        (numeral.certainty === 1 || numeral === likeliest),
+        numeral === likeliest ||
+        (numeral.certainty === 1 &&
+          Math.abs(numeral.x - likeliest.x) < 0.8 * em),
     );
-    const counted = peers.filter(
-      (numeral) =>
-        numeral.value - likeliest.value ===
-        peers.indexOf(numeral) - peers.indexOf(likeliest),
+    const first = (likeliest.value ?? NaN) - peers.indexOf(likeliest);
+    const run = peers.filter(
+      (numeral, place) =>
+        numeral === likeliest || numeral.value === first + place,
     );
-    return counted.map((numeral) => ({
+    return run.map((numeral) => ({
       numeral,
-      choices: numeral === counted.at(-1) ? choices : undefined,
+      choices: numeral === run.at(-1) ? choices : undefined,
     }));
   });
 }

@@ -1,5 +1,9 @@
 import { between, middle } from "@/server/pages/edges";
-import { findLettering, stretchesOf } from "@/server/pages/layout/phrases";
+import {
+  findLettering,
+  isLine,
+  stretchesOf,
+} from "@/server/pages/layout/phrases";
 import type { Ink } from "@/server/pages/pixels/ink";
 import { findMarks, type Mark } from "@/server/pages/pixels/marks";
 import { greyOf, type Picture } from "@/server/pages/pixels/plane";
@@ -65,7 +69,7 @@ export function flatteningOf(
   }
 
   const { em, phrases } = findLettering(marks.map(turnMark));
-  const lines = phrases.filter(({ w }) => w > 5 * em);
+  const lines = phrases.filter((phrase) => isLine(phrase, em));
   if (lines.length < 2) return turn;
 
   const side = Math.max(width, height);

@@ -10,15 +10,15 @@ import { quantile } from "@/server/pages/numbers";
 
 const STRIP_HEIGHT = 48;
 
-/** Black on white with a margin, at the height that Tesseract reads. */
+/** Black on white, at the height that Tesseract reads. With a margin at the sides it doubles the first letter. */
 function intoStrip({ data, width, height }: Plane): Plane {
   const margin = Math.ceil(0.25 * height);
-  const strip = emptyPlane(width + 2 * margin, height + 2 * margin);
+  const strip = emptyPlane(width + 2, height + 2 * margin);
   const black = data.reduce((most, value) => Math.max(most, value), 1);
   strip.data.fill(255);
   data.forEach((value, at) => {
     const place =
-      (Math.floor(at / width) + margin) * strip.width + (at % width) + margin;
+      (Math.floor(at / width) + margin) * strip.width + (at % width) + 1;
     strip.data[place] = 255 - (255 * value) / black;
   });
   return stretch(

@@ -51,11 +51,11 @@ export function numberLabel(text: string): NumberLabel | null {
 
 export function optionLabel(text: string): OptionLabel | null {
   const [, sign, close] =
-    /^[([]?(\S)[cç]? ?([)\]}.]|[jyiİ|](?=\s|$|\d))/.exec(text) ?? [];
-  if (!sign || !close)
+    /^[([]?(\S)[cçCO]* ?([)\]}.,]|[jJyiIİ|]?\)?$)/.exec(text) ?? [];
+  if (!sign)
     return text.startsWith("©") ? { letter: 2, style: "blurred" } : null;
   const capital = "ABCDE".indexOf(sign);
-  if (close === ".")
+  if (close === "." || close === ",")
     return capital < 0 ? null : { letter: capital, style: "A." };
   if (capital >= 0)
     return { letter: capital, style: close === ")" ? "A)" : "blurred" };
