@@ -1,7 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { shallow } from "zustand/shallow";
 import { inkColors } from "@/constants/notebook";
 import type { Box } from "@/shared/geometry/box";
 import { inkPaths } from "@/shared/notebook/ink-path";
@@ -39,6 +38,13 @@ export function RegionSvg({
   );
 }
 
+export function sameItems<Item>(
+  a: readonly Item[],
+  b: readonly Item[],
+): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}
+
 export const InkLines = memo(
   function InkLines({ lines }: { lines: readonly Line[] }): ReactElement[] {
     return inkPaths(lines).map(({ d, color, width }, index) => (
@@ -53,5 +59,5 @@ export const InkLines = memo(
       />
     ));
   },
-  (before, after) => shallow(before.lines, after.lines),
+  (before, after) => sameItems(before.lines, after.lines),
 );

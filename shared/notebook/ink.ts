@@ -1,8 +1,4 @@
-import {
-  type InkBatch,
-  keyOnPage,
-  type PackedStroke,
-} from "@/shared/notebook/records";
+import { type InkBatch, keyOnPage } from "@/shared/notebook/records";
 import {
   type Line,
   packStroke,
@@ -22,21 +18,35 @@ export interface InkLayer {
   strokes: Stroke[];
 }
 
-/** A saved stroke never changes, so it is unpacked once and keeps its identity. */
-const unpacked = new WeakMap<PackedStroke, Stroke>();
+/** A batch is unpacked once, and keeps its layer until its erasures change, so a new stroke redraws nothing else. */
+const unpacked = new WeakMap<
+  SavedBatch,
+  { all: Stroke[]; erased: string; layer: InkLayer }
+>();
 
 function strokeId(batchId: string, index: number): string {
   return `${keyOnPage(batchId)}.${index}`;
 }
 
-function strokesOf(batch: SavedBatch): Stroke[] {
-  return batch.strokes.map((packed, index) => {
-    const known = unpacked.get(packed);
-    if (known) return known;
-    const stroke = unpackStroke(strokeId(batch.id, index), packed);
-    unpacked.set(packed, stroke);
-    return stroke;
-  });
+function layerOf(
+  batch: SavedBatch,
+  erasedIds: readonly string[] = [],
+): InkLayer {
+  const known = unpacked.get(batch);
+  const erased = erasedIds.join();
+  if (known?.erased === erased) return known.layer;
+
+  const all =
+    known?.all ??
+    batch.strokes.map((packed, index) =>
+      unpackStroke(strokeId(batch.id, index), packed),
+    );
+  const layer = {
+    id: batch.id,
+    strokes: all.filter(({ id }) => !erasedIds.includes(id)),
+  };
+  unpacked.set(batch, { all, erased, layer });
+  return layer;
 }
 
 function erasureCounts(batches: readonly SavedBatch[]): Map<string, number> {
@@ -55,15 +65,15 @@ function meansErased(count = 0): boolean {
 
 /** A page's ink in writing order. The order in which its batches arrived does not matter. */
 export function inkLayers(batches: readonly SavedBatch[]): InkLayer[] {
-  const counts = erasureCounts(batches);
+  const erasedByBatch = new Map<string, string[]>();
+  for (const [id, count] of erasureCounts(batches)) {
+    if (!meansErased(count)) continue;
+    const batchKey = id.slice(0, id.lastIndexOf("."));
+    erasedByBatch.set(batchKey, [...(erasedByBatch.get(batchKey) ?? []), id]);
+  }
   return [...batches]
     .sort((a, b) => a.startedAt - b.startedAt || (a.id < b.id ? -1 : 1))
-    .map((batch) => ({
-      id: batch.id,
-      strokes: strokesOf(batch).filter(
-        ({ id }) => !meansErased(counts.get(id)),
-      ),
-    }));
+    .map((batch) => layerOf(batch, erasedByBatch.get(keyOnPage(batch.id))));
 }
 
 export function visibleStrokes(batches: readonly SavedBatch[]): Stroke[] {
