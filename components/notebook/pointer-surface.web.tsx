@@ -41,7 +41,7 @@ function listen(
     if (event.button !== 0) return;
     frame = surface.getBoundingClientRect();
     tracker.down(contactOf(event));
-    surface.setPointerCapture(event.pointerId);
+    (event.target as Element).setPointerCapture(event.pointerId);
   });
   on("pointermove", (event) => {
     // Browsers offer the points between frames only over HTTPS.
