@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/lib/store/key-value";
+import type { Change, KeyValueStorage } from "@/lib/store/key-value";
 import type { Replica } from "@/lib/store/replica";
 
 const CACHE = "c/";
@@ -22,8 +22,14 @@ export class AccountCache {
   }
 
   set(key: string, value: string | null): Promise<void> {
+    return this.setMany([[key, value]]);
+  }
+
+  setMany(changes: Change[]): Promise<void> {
     return this.replica.whenOpen(() =>
-      this.storage.update([], () => [[CACHE + key, value]]),
+      this.storage.update([], () =>
+        changes.map(([key, value]) => [CACHE + key, value]),
+      ),
     );
   }
 
