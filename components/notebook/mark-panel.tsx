@@ -26,18 +26,22 @@ export interface MarkPanelProps {
   questions: readonly ShownQuestion[];
 }
 
+function idsToAdd(questions: readonly ShownQuestion[]): string[] {
+  return questions
+    .filter(({ isWrong, isAdded }) => isWrong && !isAdded)
+    .map(({ id }) => id);
+}
+
 export function MarkPanel(props: MarkPanelProps): ReactElement {
   const { marker, page, questions } = props;
   const { t } = useTranslation("notebook");
   const adding = useAddMistakes();
   const nextPage = useNextPage(page);
   const active = questionWithId(questions, useStore(marker.activeId));
-  const wrongIds = questions
-    .filter(({ isWrong, isAdded }) => isWrong && !isAdded)
-    .map(({ id }) => id);
+  const wrongIds = idsToAdd(questions);
 
   function addWrong(): void {
-    void adding.add(page.id, wrongIds);
+    adding.add(page.id, wrongIds);
     marker.settle();
   }
 
@@ -103,13 +107,15 @@ function QuestionActions({
   const name = useQuestionName(questions)(question);
   const { imageFileId: fileId, height } = page;
   const { region, passage, number, isAdded } = question;
+  const label = isAdded ? t("question.added", { name }) : name;
+  const count = idsToAdd(questions).length;
   const box = toFractions(
     passage ? joinBoxes(passage, region) : region,
     height,
   );
 
   return (
-    <Hint text={isAdded ? t("question.added", { name }) : name}>
+    <Hint text={count > 0 ? `${label}\n${t("mark.count", { count })}` : label}>
       <IconButton
         icon="delete-outline"
         color="muted"

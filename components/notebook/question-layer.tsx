@@ -15,6 +15,7 @@ import type {
 import { padBox } from "@/shared/geometry/box";
 import { boxAround, cornersOf } from "@/shared/notebook/geometry";
 import { questionWithId } from "@/shared/notebook/questions";
+import { touchTarget } from "@/shared/notebook/tools/mark";
 
 const BOX_MARGIN = 3;
 
@@ -58,7 +59,7 @@ function QuestionView({
       <Pressable
         {...control}
         className="items-center justify-center"
-        style={placeOver(boxAround([pin]), scale, 22)}
+        style={placeOver(touchTarget(boxAround([pin]), 1 / scale), scale)}
       >
         <View
           className="h-8 w-8 items-center justify-center rounded-full border-2 border-white"
@@ -73,30 +74,39 @@ function QuestionView({
       </Pressable>
     );
   }
+  const frame = {
+    width: region.w * scale + 2 * BOX_MARGIN,
+    height: region.h * scale + 2 * BOX_MARGIN,
+  };
   return (
     <Pressable
       {...control}
-      className="items-end justify-end rounded-lg"
-      style={{
-        ...placeOver(region, scale, BOX_MARGIN),
-        borderColor: color,
-        borderWidth: border,
-        backgroundColor: color + fill,
-      }}
+      className="items-center justify-center"
+      style={placeOver(touchTarget(region, 1 / scale), scale)}
     >
-      {(icon !== null || number !== null) && (
-        <View
-          className="h-[18px] min-w-5 flex-row items-center justify-center gap-0.5 rounded-br-md rounded-tl-lg px-1"
-          style={{ backgroundColor: color }}
-        >
-          {icon && <Icon name={icon} size={13} color="white" />}
-          {number !== null && (
-            <Text variant="tiny" color="white" allowFontScaling={false}>
-              {number}
-            </Text>
-          )}
-        </View>
-      )}
+      <View
+        className="rounded-lg"
+        style={{
+          ...frame,
+          borderColor: color,
+          borderWidth: border,
+          backgroundColor: color + fill,
+        }}
+      >
+        {(icon !== null || number !== null) && (
+          <View
+            className="absolute -top-[15px] left-2 h-[15px] min-w-5 flex-row items-center justify-center gap-0.5 rounded-t-md px-1"
+            style={{ backgroundColor: color }}
+          >
+            {icon && <Icon name={icon} size={12} color="white" />}
+            {number !== null && (
+              <Text variant="tiny" color="white" allowFontScaling={false}>
+                {number}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
     </Pressable>
   );
 }

@@ -11,6 +11,7 @@ import { readingId } from "@/shared/notebook/records";
 import type { PageReading } from "@/shared/pages/reading";
 import { pageRoutes } from "@/shared/pages/routes";
 import { PROFILE_ID } from "@/shared/study/records";
+import { findTopic } from "@/shared/syllabus/syllabus";
 
 /** Asking again would end the same way, so the student draws the boxes instead. */
 const HOPELESS = [
@@ -55,7 +56,8 @@ async function readAndSave(notebook: Notebook, pageId: string): Promise<void> {
   // The page may have been renamed or deleted meanwhile.
   const page = await notebook.store.get("notebookPage", pageId);
   if (!page) return;
-  const title = page.title || asTitle(reading?.heading ?? "");
+  const topic = reading?.topicId ? findTopic(reading.topicId) : undefined;
+  const title = page.title || asTitle(topic?.name ?? reading?.heading ?? "");
   const writes: Write[] = [
     {
       kind: "notebookPage",

@@ -142,7 +142,10 @@ export class PageSession {
       case "toggle":
         return this.marker.toggle(outcome.question.id);
       case "pin":
-        return this.marker.add({ pin: outcome.at, box: null });
+        // Bare paper holds no question, and no box will come for it.
+        return this.content.page.imageFileId
+          ? this.marker.add({ pin: outcome.at, box: null })
+          : this.marker.activate(null);
       case "box":
         return outcome.question
           ? this.marker.resize(outcome.question, outcome.box)

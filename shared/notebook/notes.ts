@@ -97,8 +97,12 @@ export function placeNotes(
 
     const { id: pageId, height } = sheet.page;
     const region = question?.region ?? null;
+    // At the lower corner, the note opens under its question instead of over it.
     const wanted = region
-      ? { x: region.x + region.w - 0.7 * CLOSED_NOTE, y: region.y }
+      ? {
+          x: region.x + region.w - 0.7 * CLOSED_NOTE,
+          y: region.y + region.h - CLOSED_NOTE / 2,
+        }
       : LOOSE_CORNER;
     const taken = [
       ...sheet.notes,

@@ -18,18 +18,32 @@ import {
 const THUMB_PIXELS = 24;
 const SMALLEST_BOX_PIXELS = 14;
 
-function tapAt({ questions, pixel, height }: Scene, at: Point): Outcome | null {
-  const question =
+/** The box, grown where it is smaller than a thumb. */
+export function touchTarget(box: Box, pixel: number): Box {
+  const w = Math.max(box.w, 2 * THUMB_PIXELS * pixel);
+  const h = Math.max(box.h, 2 * THUMB_PIXELS * pixel);
+  return { x: box.x - (w - box.w) / 2, y: box.y - (h - box.h) / 2, w, h };
+}
+
+function questionAt(
+  { questions, pixel }: Scene,
+  at: Point,
+): PageQuestion | undefined {
+  const boxed = questions.filter(({ box }) => box);
+  return (
     questions.find(
       ({ box, pin }) =>
         !box && pin && distance(pin, at) <= THUMB_PIXELS * pixel,
     ) ??
-    nearestTo(
-      at,
-      questions.filter(({ box }) => box),
-    );
+    nearestTo(at, boxed) ??
+    boxed.find(({ region }) => boxContains(touchTarget(region, pixel), at))
+  );
+}
+
+function tapAt(scene: Scene, at: Point): Outcome | null {
+  const question = questionAt(scene, at);
   if (question) return { type: "toggle", question };
-  return boxContains({ x: 0, y: 0, w: PAGE_WIDTH, h: height }, at)
+  return boxContains({ x: 0, y: 0, w: PAGE_WIDTH, h: scene.height }, at)
     ? { type: "pin", at }
     : null;
 }

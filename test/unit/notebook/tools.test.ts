@@ -114,6 +114,16 @@ describe("Mark wrong", () => {
     });
   });
 
+  it("gives a one-line question a target the size of a thumb", () => {
+    const box = { x: 100, y: 495, w: 300, h: 10 };
+    const short = questionsOf(page, null, [
+      { id: "page~a", pin: null, box, state: "plain" },
+    ]);
+    expect(
+      outcomeOf("mark", through([200, 555]), { questions: short })?.type,
+    ).toBe("toggle");
+  });
+
   it("pins where there is no box, but not beside the page", () => {
     expect(outcomeOf("mark", through([500, 950]))).toEqual({
       type: "pin",
