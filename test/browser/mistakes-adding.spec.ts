@@ -58,9 +58,7 @@ test("acceptance 11: two questions marked wrong on a page of ink become two item
     circle({ x: 200, y: 480 }, 50),
   ]);
   await chooseTool(page, "Mark wrong");
-  await page.getByRole("checkbox", { name: "Box 1" }).click();
-  await page.getByRole("checkbox", { name: "Box 2" }).click();
-  await addQuestions(page);
+  await addQuestions(page, 1, 2);
   await button(page, "Close").click();
 
   await button(page, "Page options").click();
@@ -85,8 +83,7 @@ test("a typed question is cut with its text", async ({ page }) => {
     .getByRole("button", { name: /Save|Done/ })
     .click();
   await chooseTool(page, "Mark wrong");
-  await page.getByRole("checkbox", { name: "Box 1" }).click();
-  await addQuestions(page);
+  await addQuestions(page, 1);
 
   const [crop] = await syncedCrops(student.device, 1);
   expect(await darkShare(crop!.image)).toBeGreaterThan(0.01);
@@ -190,7 +187,7 @@ test("without a heading of the exam, one choice sets the batch's topic and is of
   await button(page, "Choose a topic").click();
   await page.getByRole("searchbox").fill("basinc");
   await page
-    .getByRole("button", { name: /^Basınç/ })
+    .getByRole("button", { name: /^Katı Basıncı/ })
     .first()
     .click();
   await expect(page.getByRole("searchbox")).toBeHidden();
@@ -198,10 +195,10 @@ test("without a heading of the exam, one choice sets the batch's topic and is of
 
   await drag(page, [await pointIn(paperOf(page), 0.7, 0.45)]);
   await addQuestions(page);
-  await page.getByRole("radio", { name: /^Basınç/ }).click();
+  await page.getByRole("radio", { name: /^Katı Basıncı/ }).click();
   await leavePage(page);
   await openNotebook(page);
   await expect(
-    page.getByRole("button", { name: /Basınç.*Learning/ }),
+    page.getByRole("button", { name: /Katı Basıncı.*Learning/ }),
   ).toHaveCount(3);
 });
