@@ -2,7 +2,7 @@
 export function clip(text: string, length: number): string {
   if (text.length <= length) return text;
   const kept = text.slice(0, Math.max(0, length - 1));
-  return `${kept.replace(/\s+\S{0,20}$|[\ud800-\udbff]$/, "")}…`;
+  return `${kept.replace(/\s\S{0,20}$|[\ud800-\udbff]$/, "").trimEnd()}…`;
 }
 
 export function oneLine(text: string): string {

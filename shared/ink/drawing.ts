@@ -3,6 +3,9 @@ import { boxAround, distance } from "@/shared/notebook/geometry";
 
 type Stroke = Point[];
 
+/** Pen travel in lengths of the ink's longer side. A full page takes about 100; far more is shading. */
+const DENSEST_WRITING = 300;
+
 function lengthOf(strokes: Stroke[]): number {
   return strokes
     .flatMap((stroke) =>
@@ -49,8 +52,10 @@ function hasUprightGap(boxes: Box[]): boolean {
  */
 export function looksLikeDrawing(ink: Stroke[]): boolean {
   const boxes = ink.map(boxAround);
-  if (hasUprightGap(boxes)) return false;
   const { w, h } = boxes.reduce(joinBoxes);
+  const length = lengthOf(ink);
+  if (length > DENSEST_WRITING * Math.max(w, h)) return true;
+  if (hasUprightGap(boxes)) return false;
   const sweeps = ink.flatMap((stroke, i) =>
     sweepsOf(stroke, 0.08 * boxes[i]!.h),
   );
@@ -58,7 +63,7 @@ export function looksLikeDrawing(ink: Stroke[]): boolean {
 
   const isSimple = sweeps.length < 5;
   const isNarrow = w < 0.5 * h && boxes.some((box) => box.h > 0.5 * h);
-  const isMadeOfLongLines = lengthOf(wideSweeps) > 0.5 * lengthOf(ink);
+  const isMadeOfLongLines = lengthOf(wideSweeps) > 0.5 * length;
   const isOutline = ink.some(
     (stroke, i) =>
       boxes[i]!.w > 0.8 * w && distance(stroke[0]!, stroke.at(-1)!) < 0.25 * w,

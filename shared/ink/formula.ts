@@ -1,25 +1,23 @@
-import {
-  type Box,
-  joinBoxes,
-  overlapArea,
-  padBox,
-  type Point,
-} from "@/shared/geometry/box";
-import { boxAround } from "@/shared/notebook/geometry";
+import { type Box, joinBoxes, padBox, type Point } from "@/shared/geometry/box";
+import { boxAround, gapBetween } from "@/shared/notebook/geometry";
 
 function isFlat({ w, h }: Box): boolean {
   return h < 0.3 * w;
+}
+
+function touches(a: Box, b: Box): boolean {
+  const { x, y } = gapBetween(a, b);
+  return x <= 0 && y <= 0;
 }
 
 /** An equals sign or a fraction bar: a flat stroke that touches nothing, as no letter's bar does. */
 export function looksLikeFormula(ink: Point[][]): boolean {
   const boxes = ink.map(boxAround);
   return boxes.filter(isFlat).some((bar) => {
-    const others = boxes.filter((box) => box !== bar);
     const within = (area: Box): Box[] =>
-      others.filter((box) => overlapArea(padBox(box, 0.02 * bar.w), area) > 0);
+      boxes.filter((box) => box !== bar && touches(box, area));
     const beside = { ...bar, x: bar.x - 0.15 * bar.w, w: 1.3 * bar.w };
-    if (within(padBox(beside, 0.02 * bar.w)).length > 0) return false;
+    if (within(padBox(beside, 0.04 * bar.w)).length > 0) return false;
 
     const reach = 0.7 * bar.w;
     const above = within({ ...bar, y: bar.y - reach, h: reach });

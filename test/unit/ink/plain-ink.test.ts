@@ -24,6 +24,10 @@ const circle: Ink = [
 
 test.each<[string, Ink]>([
   ["a circle", circle],
+  [
+    "dense shading",
+    [...ink(Array(400).fill("0,0 100,9").join(" ")), ...ink("110,0 110,9")],
+  ],
   ["a dot", ink("5,5")],
   ["an underline", ink("0,0 200,4")],
   ["an arrow", ink("0,20 100,20; 85,8 100,20 85,32")],
