@@ -52,7 +52,16 @@ export function AddedRow({
             />
           </View>
         )}
-      </View>
+        {layout === "roomy" && item.questionNumber !== null && (
+          <Text
+            variant="label"
+            color="white"
+            className="absolute left-0 top-0 rounded-br-xl bg-brand px-2.5 py-1"
+          >
+            {item.questionNumber}
+          </Text>
+        )}
+      </View>{" "}
       <View className={options}>
         {layout === "compact" && <Text variant="strong">{question}</Text>}
         <OptionRow

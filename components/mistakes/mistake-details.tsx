@@ -130,7 +130,7 @@ function Actions({ mistake }: Props): ReactElement {
         <Row
           icon="description"
           tone="sky"
-          title={t("item.openPage")}
+          title={t(mistake.pin ? "item.drawBox" : "item.openPage")}
           caption={sourceLine(mistake, t)}
           onPress={() =>
             navigation.navigate("Page", {

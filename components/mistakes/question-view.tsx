@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
@@ -33,6 +34,9 @@ export function QuestionView({ mistake }: { mistake: Mistake }): ReactElement {
               />
             ))}
           </View>
+          <Text variant="tiny" color="brand" className="pt-1 text-center">
+            {t("picture.enlarge")}
+          </Text>
         </Touchable>
       )}
       {questionText !== "" && (

@@ -7,10 +7,11 @@ import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
 import { topicName } from "@/lib/mistakes/labels";
 import type { ResolvedItem } from "@/shared/mistakes/mistake";
+import { findTopic } from "@/shared/syllabus/syllabus";
 
 const MOST_CHIPS = 3;
 
-/** The batch's topic. Without one, the last choice and today's topics are a tap away. */
+/** The batch's topic. Without one, the last choice and today's topics are a tap away, within its subject if that is known. */
 export function TopicChips({
   items,
 }: {
@@ -21,15 +22,17 @@ export function TopicChips({
   const week = useWeek(useToday());
   const [isPicking, setPicking] = useState(false);
   const mistakeIds = items.map(({ id }) => id);
-  const current = items[0] && topicName(items[0]);
+  const [first] = items;
+  const current = first && topicName(first);
   const todays =
     week?.today.tasks.flatMap(({ topicId }) => topicId ?? []) ?? [];
-  const offered = current
-    ? []
-    : [...new Set([...recent.slice(0, 1), ...todays, ...recent])].slice(
-        0,
-        MOST_CHIPS,
-      );
+  const offered = [...new Set([...recent.slice(0, 1), ...todays, ...recent])]
+    .filter(
+      (id) =>
+        !first?.topicId &&
+        (!first?.subjectId || findTopic(id)?.subjectId === first.subjectId),
+    )
+    .slice(0, MOST_CHIPS);
   return (
     <ChipRow>
       {offered.map((id) => (

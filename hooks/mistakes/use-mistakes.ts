@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useExam } from "@/hooks/mistakes/use-exam";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
@@ -8,10 +8,11 @@ import { joinMistakes, type Mistake } from "@/shared/mistakes/mistake";
 /** The whole notebook, newest first. Undefined while it loads, or is still on its way to a new device. */
 export function useMistakes(): Mistake[] | undefined {
   const { examDate } = useExam();
-  const hasArrived = useHasArrived("listsReady");
-  const items = useRecords("mistakeItem");
-  const crops = useRecords("mistakeCrop");
-  const attempts = useRecords("mistakeAttempt");
+  // Deferred, so that a tap is painted before thousands of mistakes are joined again.
+  const hasArrived = useDeferredValue(useHasArrived("listsReady"));
+  const items = useDeferredValue(useRecords("mistakeItem"));
+  const crops = useDeferredValue(useRecords("mistakeCrop"));
+  const attempts = useDeferredValue(useRecords("mistakeAttempt"));
   const mistakes = useMemo(
     () =>
       items &&

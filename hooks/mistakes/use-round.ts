@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useLogMistakeRound } from "@/hooks/study/use-log-mistake-round";
 import { useExam } from "@/hooks/mistakes/use-exam";
 import { useToday } from "@/hooks/study/use-today";
@@ -52,8 +52,10 @@ export function useRound(
   useEffect(() => ledgerOf(account).toCount.add([EVERYTHING]), [account]);
 
   // A question deleted meanwhile drops out.
-  const byId = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
-  const questions = ids.flatMap((id) => byId.get(id) ?? []);
+  const questions = useMemo(() => {
+    const byId = new Map(mistakes.map((mistake) => [mistake.id, mistake]));
+    return ids.flatMap((id) => byId.get(id) ?? []);
+  }, [mistakes, ids]);
   const current = questions.find(({ id }) => !passed.includes(id));
 
   function answer(choice: Option | null, correct: boolean): void {

@@ -1,4 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 
 export interface Selection {
   /** Undefined while the student is not selecting. */
@@ -17,6 +19,22 @@ export function useSelection(): Selection {
       return after;
     });
   }, []);
+
+  const isSelecting = ids !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== "android") return;
+      const backButton = BackHandler.addEventListener(
+        "hardwareBackPress",
+        () => {
+          setIds(undefined);
+          return true;
+        },
+      );
+      return () => backButton.remove();
+    }, [isSelecting]),
+  );
+
   return {
     ids,
     toggle,

@@ -17,8 +17,8 @@ export interface ChatQuestion {
   title: string;
   questionText: string;
   imageFileId: string | null;
-  /** The one question that was asked, of an image with several. Its box is in fractions. */
-  pick?: { box: Box; number?: number | null } | null;
+  /** The one question that was asked, of an image with several. Boxes are in fractions. */
+  pick?: { box: Box; passage?: Box | null; number?: number | null } | null;
   mentorNote: string;
 }
 
@@ -30,16 +30,15 @@ export async function addFromChat(
 ): Promise<boolean> {
   const { messageId, imageFileId, pick } = question;
   if (await account.store.get("mistakeItem", messageId)) return false;
+  const boxes = pick
+    ? [pick.passage, pick.box].flatMap((box) => (box ? withMargin(box) : []))
+    : [WHOLE];
   const crop = {
     ...EMPTY_CROP,
     pictures: imageFileId
-      ? [
-          await cutFrom(
-            account,
-            imageFileId,
-            pick ? withMargin(pick.box) : WHOLE,
-          ),
-        ]
+      ? await Promise.all(
+          boxes.map((box) => cutFrom(account, imageFileId, box)),
+        )
       : [],
     pageTitle: question.title.slice(0, MAX_TITLE_LENGTH),
     questionNumber: pick?.number ?? null,

@@ -15,6 +15,7 @@ const WORKING_ROOM = 32;
 const TALLEST_QUESTION = BODY.h - NUMBER_HEIGHT - WORKING_ROOM;
 /** A picture is printed about as large as it was in the book. */
 const BOOK_WIDTH = 215;
+const WIDEST_IN_COLUMN = 1.25 * COLUMN_WIDTH;
 const MOST_LINES = 30;
 
 export interface RetestQuestion {
@@ -68,7 +69,7 @@ function measure<Question extends RetestQuestion>(
 ): Placed<Question> {
   const isWide =
     question.pictures.some(
-      (picture) => widthInBook(picture) > 1.4 * COLUMN_WIDTH,
+      (picture) => widthInBook(picture) > WIDEST_IN_COLUMN,
     ) || wrap(question.text, COLUMN_WIDTH).length > MOST_LINES;
   const w = isWide ? BODY.w : COLUMN_WIDTH;
   const lines = wrap(question.text, w, MOST_LINES);

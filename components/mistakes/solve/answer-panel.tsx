@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { useMistake } from "@/hooks/mistakes/use-mistakes";
 import type { Round } from "@/hooks/mistakes/use-round";
 import { useFormat } from "@/hooks/ui/use-format";
 import type { Mistake } from "@/shared/mistakes/mistake";
@@ -25,7 +26,8 @@ export function AnswerPanel({
   const { t } = useTranslation("mistakes");
   const navigation = useNavigation();
   const format = useFormat();
-  const { id: mistakeId, answer, due } = mistake;
+  // The round's copy gets its new due day a moment after the verdict shows.
+  const { id: mistakeId, answer, due } = useMistake(mistake.id) ?? mistake;
   if (!given) {
     return (
       <>

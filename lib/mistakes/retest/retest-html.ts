@@ -1,6 +1,12 @@
 import { palettes } from "@/constants/theme";
-import type { Box } from "@/shared/geometry/box";
-import { boxInFrame, coversOn, isCut, WHOLE } from "@/shared/mistakes/picture";
+import type { Box, Point } from "@/shared/geometry/box";
+import {
+  boxInFrame,
+  coversOn,
+  isCut,
+  pointInFrame,
+  WHOLE,
+} from "@/shared/mistakes/picture";
 import type { Area, Option, Picture } from "@/shared/mistakes/records";
 import {
   BODY,
@@ -14,13 +20,14 @@ import {
   wrap,
 } from "@/shared/mistakes/retest";
 
-const { ink, muted, outline, paper } = palettes.light;
+const { ink, muted, outline, paper, red } = palettes.light;
 const KEY_LINE = 6;
 const KEY_ROWS = Math.floor(BODY.h / KEY_LINE);
 const KEY_SOURCE_LEFT = 17;
 
 export interface PrintedQuestion extends RetestQuestion {
   covers: readonly Area[];
+  pin: Point | null;
   answer: Option | null;
   source: string;
 }
@@ -80,7 +87,7 @@ function questionSvg(
     (part) => `
     <svg ${place(part.box)} viewBox="0 0 1 1" preserveAspectRatio="none">
       ${pictureSvg(part.picture, uris.get(part.picture.fileId) ?? "", question.covers)}
-    </svg>`,
+    </svg>${question.pin ? pinSvg(part.box, pointInFrame(part.picture.box, question.pin)) : ""}`,
   );
   const text = lines.map(
     (line, index) =>
@@ -106,6 +113,11 @@ function pictureSvg(
       `<rect ${place(boxInFrame(picture.box, box))} fill="${paper}"/>`,
   );
   return `<image href="${escape(uri)}" ${place(image)} preserveAspectRatio="none"/>${patches.join("")}`;
+}
+
+/** Shows which question is meant, where the picture is the page around a tap. */
+function pinSvg(frame: Box, { x, y }: Point): string {
+  return `<circle cx="${frame.x + x * frame.w}" cy="${frame.y + y * frame.h}" r="2.5" fill="none" stroke="${red}" stroke-width="0.5"/>`;
 }
 
 function keySvg({ answer, source }: PrintedQuestion, index: number): string {

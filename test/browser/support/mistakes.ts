@@ -19,7 +19,8 @@ export async function addQuestions(page: Page, ...numbers: number[]) {
   for (const number of numbers) {
     await page
       .getByRole("checkbox", { name: `Question ${number}`, exact: true })
-      .click();
+      // The backend's first page also starts its worker.
+      .click({ timeout: 60_000 });
   }
   await button(page, "Add wrong to mistake notebook").click();
   await expect(page.getByRole("dialog")).toContainText("added");

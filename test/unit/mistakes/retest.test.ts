@@ -69,6 +69,7 @@ describe("the retest", () => {
     const question = {
       pictures: [],
       covers: [],
+      pin: null,
       text: typed,
       source: typed,
       answer: "D" as const,
