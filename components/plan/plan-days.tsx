@@ -19,7 +19,7 @@ export function PlanDays({
   week: Week;
   profile: Profile;
 }): ReactElement {
-  const { t } = useTranslation("study");
+  const { t } = useTranslation(["study", "common"]);
   const navigation = useNavigation();
   const format = useFormat();
   const [showsEarlier, setShowsEarlier] = useState(false);
@@ -28,6 +28,11 @@ export function PlanDays({
     ({ date }) => showsEarlier || date >= week.today.date,
   );
   const tasks = days.flatMap((day) => day.tasks);
+  // "14 h 30 min" is too wide for a figure on a small phone.
+  const inHours = (minutes: number): string =>
+    minutes < 60 || minutes % 60 === 0
+      ? format.duration(minutes)
+      : t("common:units.hours", { hours: format.number(minutes / 60, 1) });
   return (
     <>
       <Figures
@@ -38,11 +43,11 @@ export function PlanDays({
           },
           {
             label: t("plan.studied"),
-            value: format.duration(week.studied.minutes),
+            value: inHours(week.studied.minutes),
           },
           {
             label: t("plan.goal"),
-            value: format.duration(weekGoal(week, profile)),
+            value: inHours(weekGoal(week, profile)),
           },
         ]}
       />

@@ -6,7 +6,7 @@ import { emphasisOn } from "./student";
 import { type SubjectQueue, subjectsByTurn } from "./subject-queues";
 
 /** The minutes from which a day takes a second subject, a third, and so on. */
-const ANOTHER_SUBJECT_FROM = [60, 120, 200, 300, 480];
+const ANOTHER_SUBJECT_FROM = [60, 120, 195, 255, 315];
 const MIXED_DAY_MINUTES = 90;
 const TWO_BLOCKS = 2 * SHORTEST_BLOCK;
 const LONGEST_STUB = 30;
@@ -26,7 +26,7 @@ export function addLessons(sheet: DaySheet): void {
       later.reduce((total, other) => total + other, weight);
     const most = sheet.room - later.length * SHORTEST_BLOCK;
     const minutes =
-      later.length > 0 ? Math.min(tidyMinutes(share), most) : most;
+      later.length > 0 ? Math.min(tidySitting(share), most - (most % 5)) : most;
     addSitting(sheet, queues[turn]!, minutes);
   });
   // Subjects that ran out of topics leave their time to the others.
@@ -62,6 +62,13 @@ export function addPulledTopics(sheet: DaySheet): void {
 /** What a day must keep for lessons, to hold two subjects if it is long enough for them. */
 export function minutesToMix({ budget }: DaySheet): number {
   return budget >= MIXED_DAY_MINUTES ? TWO_BLOCKS : 0;
+}
+
+/** Past one block it grows by half hours, so that its second block is no stub. */
+function tidySitting(minutes: number): number {
+  return minutes > LONGEST_BLOCK
+    ? Math.round(minutes / LONGEST_STUB) * LONGEST_STUB
+    : tidyMinutes(minutes);
 }
 
 function subjectsIn(minutes: number): number {

@@ -55,19 +55,17 @@ export function weekFrom(records: WeekRecords, today: Day): Week {
   };
 }
 
-/** The minutes that the week asks for. Days before its first plan ask for none. */
+/** The minutes that the week asks for. A day before its first plan asks for no more than was done. */
 export function weekGoal(
   { days, today, startedOn }: Week,
   profile: Profile,
 ): number {
-  return days
-    .filter(({ date }) => date >= startedOn)
-    .reduce(
-      (goal, { date, tasks }) =>
-        goal +
-        (date < today.date ? budgetOn(profile, date) : totalMinutes(tasks)),
-      0,
-    );
+  const goalOf = ({ date, tasks, studied }: WeekDay): number => {
+    if (date >= today.date) return totalMinutes(tasks);
+    const budget = budgetOn(profile, date);
+    return date >= startedOn ? budget : Math.min(budget, studied.minutes);
+  };
+  return days.reduce((goal, day) => goal + goalOf(day), 0);
 }
 
 /** Whether a block is left beside what cannot give way: done tasks and the due mistakes. */

@@ -174,4 +174,10 @@ test("the week's goal starts on its first planned day", async () => {
   input = { ...input, today: "2027-01-16" };
   await rebuild();
   expect(weekGoal(await week(), input.profile)).toBe(3 * 120);
+  await logStudy(
+    store,
+    { key: "earlier", date: "2027-01-14", minutes: 45, questionsSolved: 0 },
+    noon(),
+  );
+  expect(weekGoal(await week(), input.profile)).toBe(3 * 120 + 45);
 });
