@@ -8,10 +8,11 @@ import type { Stored } from "@/shared/sync/kinds";
 export function usePageName(): (page: NotebookPage) => string {
   const { t } = useTranslation("notebook");
   return useCallback(
-    ({ title, imageFileId, pdf }) => {
+    ({ title, imageFileId, pdf, printedNumber }) => {
       const name =
         title || t(imageFileId ? "untitled.printed" : "untitled.blank");
-      return pdf ? t("pdfPageName", { name, page: pdf.page }) : name;
+      const page = pdf?.page ?? printedNumber;
+      return page === undefined ? name : t("numberedName", { name, page });
     },
     [t],
   );

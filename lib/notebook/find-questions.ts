@@ -1,17 +1,13 @@
 import { createStore } from "zustand/vanilla";
 import { api } from "@/lib/api/client";
-import {
-  asTitle,
-  type Notebook,
-  PAGE_QUEUE_MS,
-} from "@/lib/notebook/create-pages";
+import { type Notebook, PAGE_QUEUE_MS } from "@/lib/notebook/create-pages";
 import type { Write } from "@/lib/store/record-store";
 import { hasCode } from "@/shared/api/error";
 import { readingId } from "@/shared/notebook/records";
 import type { PageReading } from "@/shared/pages/reading";
 import { pageRoutes } from "@/shared/pages/routes";
 import { PROFILE_ID } from "@/shared/study/records";
-import { findTopic } from "@/shared/syllabus/syllabus";
+import { findSubject, findTopic } from "@/shared/syllabus/syllabus";
 
 /** Asking again would end the same way, so the student draws the boxes instead. */
 const HOPELESS = [
@@ -46,6 +42,13 @@ async function fetchReading(
   }
 }
 
+/** Only a heading that the syllabus knows: any other is too often a misread logo or an instruction. */
+function titleFrom(reading: PageReading | null): string {
+  const named =
+    findTopic(reading?.topicId ?? "") ?? findSubject(reading?.subjectId ?? "");
+  return named?.name ?? "";
+}
+
 async function readAndSave(notebook: Notebook, pageId: string): Promise<void> {
   const asked = await notebook.store.get("notebookPage", pageId);
   if (!asked?.awaitsReading) return;
@@ -56,13 +59,13 @@ async function readAndSave(notebook: Notebook, pageId: string): Promise<void> {
   // The page may have been renamed or deleted meanwhile.
   const page = await notebook.store.get("notebookPage", pageId);
   if (!page) return;
-  const topic = reading?.topicId ? findTopic(reading.topicId) : undefined;
-  const title = page.title || asTitle(topic?.name ?? reading?.heading ?? "");
+  const title = page.title || titleFrom(reading);
+  const printedNumber = reading?.pageNumber ?? undefined;
   const writes: Write[] = [
     {
       kind: "notebookPage",
       id: pageId,
-      fields: { ...page, title, awaitsReading: false },
+      fields: { ...page, title, printedNumber, awaitsReading: false },
     },
   ];
   if (reading)

@@ -16,10 +16,17 @@ export async function recognize(
   if (!inkSchema.safeParse(ink).success) {
     throw new AppError(0, "too_much_ink", "The selection is too large to read");
   }
-  const { text } = await api.call(
-    inkRoutes.recognize,
-    { body: { strokes: ink } },
-    { signal, timeoutMs: MODEL_QUEUE_MS },
-  );
-  return text;
+  try {
+    const { text } = await api.call(
+      inkRoutes.recognize,
+      { body: { strokes: ink } },
+      { signal, timeoutMs: MODEL_QUEUE_MS },
+    );
+    return text;
+  } catch (cause) {
+    // The model's own failures are worded for the chat.
+    if (cause instanceof AppError && cause.status === 503)
+      throw new AppError(503, "ink_unavailable", cause.message, { cause });
+    throw cause;
+  }
 }

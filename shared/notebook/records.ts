@@ -22,6 +22,8 @@ export const notebookPageSchema = z.object({
   imageFileId: id.nullable(),
   /** Where the image came from, if from a PDF. `page` counts from 1. */
   pdf: z.object({ fileId: id, page: z.int().min(1) }).nullable(),
+  /** The number printed on the page, once it has been read. */
+  printedNumber: z.int().optional(),
   /** True until the backend has looked for the image's questions. */
   awaitsReading: z.boolean(),
 });

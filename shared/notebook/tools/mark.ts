@@ -16,6 +16,7 @@ import {
 } from "@/shared/notebook/tools/tool";
 
 const THUMB_PIXELS = 24;
+const TAB_PIXELS = { w: 36, h: 18 };
 const SMALLEST_BOX_PIXELS = 14;
 
 /** The box, grown where it is smaller than a thumb. */
@@ -23,6 +24,16 @@ export function touchTarget(box: Box, pixel: number): Box {
   const w = Math.max(box.w, 2 * THUMB_PIXELS * pixel);
   const h = Math.max(box.h, 2 * THUMB_PIXELS * pixel);
   return { x: box.x - (w - box.w) / 2, y: box.y - (h - box.h) / 2, w, h };
+}
+
+/** Where the tab with a question's number stands, on top of its box. */
+function tabOf({ x, y }: Box, pixel: number): Box {
+  return {
+    x,
+    y: y - TAB_PIXELS.h * pixel,
+    w: TAB_PIXELS.w * pixel,
+    h: TAB_PIXELS.h * pixel,
+  };
 }
 
 function questionAt(
@@ -34,6 +45,10 @@ function questionAt(
     questions.find(
       ({ box, pin }) =>
         !box && pin && distance(pin, at) <= THUMB_PIXELS * pixel,
+    ) ??
+    boxed.find(
+      ({ number, region }) =>
+        number !== null && boxContains(tabOf(region, pixel), at),
     ) ??
     nearestTo(at, boxed) ??
     boxed.find(({ region }) => boxContains(touchTarget(region, pixel), at))

@@ -124,6 +124,13 @@ describe("Mark wrong", () => {
     ).toBe("toggle");
   });
 
+  it("takes a tap on a question's number for that question", () => {
+    expect(outcomeOf("mark", through([90, 460]))).toMatchObject({
+      type: "toggle",
+      question: { number: 8 },
+    });
+  });
+
   it("pins where there is no box, but not beside the page", () => {
     expect(outcomeOf("mark", through([500, 950]))).toEqual({
       type: "pin",
