@@ -5,7 +5,7 @@ import type { NotebookParams } from "@/app/notebook/screens";
 import { PageBar } from "@/components/notebook/page-bar";
 import { PageCanvas } from "@/components/notebook/page-canvas";
 import { TextSheet } from "@/components/notebook/text-sheet";
-import { TALLEST_PANEL, ToolPanel } from "@/components/notebook/tool-panel";
+import { ToolPanel } from "@/components/notebook/tool-panel";
 import { Toolbar } from "@/components/notebook/toolbar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -47,7 +47,6 @@ function OpenPage({
         session={session}
         content={{ ...content, questions }}
         tool={tool}
-        coveredHeight={TALLEST_PANEL}
       />
       <ToolPanel
         session={session}
