@@ -16,6 +16,10 @@ const chosen = process.env.SORUDAS_STAND_INS?.split(",").filter(Boolean) ?? [];
 const swaps = new Map(chosen.map((name) => standIns[name]));
 
 const config = getDefaultConfig(__dirname);
+// A module runs when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, swaps.get(name) ?? name, platform);
 

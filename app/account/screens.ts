@@ -1,4 +1,8 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 
 export type AccountParams = Record<
   | "SignIn"
@@ -22,51 +26,34 @@ export const accountScreens: ScreenTable<AccountParams> = {
   },
   ForgotPassword: {
     link: "forgot-password",
-    component: lazyScreen(
-      async () =>
-        (await import("./forgot-password-screen")).ForgotPasswordScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ForgotPasswordScreen),
   },
   NewPassword: {
     link: "new-password",
-    component: lazyScreen(
-      async () => (await import("./new-password-screen")).NewPasswordScreen,
-    ),
+    component: lazyScreen(async () => (await later()).NewPasswordScreen),
   },
   Role: {
     link: "role",
-    component: lazyScreen(
-      async () => (await import("./role-screen")).RoleScreen,
-    ),
+    component: lazyScreen(async () => (await later()).RoleScreen),
   },
   Profile: {
     link: "profile",
-    component: lazyScreen(
-      async () => (await import("./profile-screen")).ProfileScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ProfileScreen),
   },
   ParentProfile: {
     link: "profile",
-    component: lazyScreen(
-      async () => (await import("./parent-profile-screen")).ParentProfileScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ParentProfileScreen),
   },
   Paywall: {
     link: "premium",
-    component: lazyScreen(
-      async () => (await import("./paywall-screen")).PaywallScreen,
-    ),
+    component: lazyScreen(async () => (await later()).PaywallScreen),
   },
   Privacy: {
     link: "privacy",
-    component: lazyScreen(
-      async () => (await import("./legal-screen")).PrivacyScreen,
-    ),
+    component: lazyScreen(async () => (await later()).PrivacyScreen),
   },
   Terms: {
     link: "terms",
-    component: lazyScreen(
-      async () => (await import("./legal-screen")).TermsScreen,
-    ),
+    component: lazyScreen(async () => (await later()).TermsScreen),
   },
 };

@@ -1,13 +1,15 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 import type { ChatParams } from "@/hooks/mentor/use-chat";
 
 export type MentorTabs = { Mentor: undefined };
 export const mentorTabs: ScreenTable<MentorTabs> = {
   Mentor: {
     link: "mentor",
-    component: lazyScreen(
-      async () => (await import("./mentor-screen")).MentorScreen,
-    ),
+    component: lazyScreen(async () => (await later()).MentorScreen),
   },
 };
 
@@ -27,8 +29,6 @@ export const mentorScreens: ScreenTable<MentorParams> = {
       parse: { about: fromJson, attach: fromJson },
       stringify: { about: JSON.stringify, attach: JSON.stringify },
     },
-    component: lazyScreen(
-      async () => (await import("./conversation-screen")).ConversationScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ConversationScreen),
   },
 };

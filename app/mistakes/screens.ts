@@ -1,4 +1,8 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 import type { RoundScope } from "@/shared/mistakes/round";
 
 export type MistakeTabs = {
@@ -7,9 +11,7 @@ export type MistakeTabs = {
 export const mistakeTabs: ScreenTable<MistakeTabs> = {
   Notebook: {
     link: "notebook",
-    component: lazyScreen(
-      async () => (await import("./notebook-screen")).NotebookScreen,
-    ),
+    component: lazyScreen(async () => (await later()).NotebookScreen),
   },
 };
 
@@ -22,28 +24,20 @@ export type MistakeParams = {
 export const mistakeScreens: ScreenTable<MistakeParams> = {
   Mistakes: {
     link: "mistakes",
-    component: lazyScreen(
-      async () => (await import("./mistakes-screen")).MistakesScreen,
-    ),
+    component: lazyScreen(async () => (await later()).MistakesScreen),
   },
   Mistake: {
     link: "mistakes/:mistakeId",
-    component: lazyScreen(
-      async () => (await import("./mistake-screen")).MistakeScreen,
-    ),
+    component: lazyScreen(async () => (await later()).MistakeScreen),
   },
   MistakePicture: {
     link: "mistakes/:mistakeId/picture",
-    component: lazyScreen(
-      async () => (await import("./picture-screen")).PictureScreen,
-    ),
+    component: lazyScreen(async () => (await later()).PictureScreen),
     options: { fullScreenGestureEnabled: false },
   },
   SolveAgain: {
     link: "solve",
-    component: lazyScreen(
-      async () => (await import("./solve-screen")).SolveScreen,
-    ),
+    component: lazyScreen(async () => (await later()).SolveScreen),
     options: { fullScreenGestureEnabled: false },
   },
 };

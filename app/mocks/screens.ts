@@ -1,4 +1,8 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 
 export type MockParams = {
   MockExams: undefined;
@@ -10,26 +14,18 @@ export type MockParams = {
 export const mockScreens: ScreenTable<MockParams> = {
   MockExams: {
     link: "mocks",
-    component: lazyScreen(
-      async () => (await import("./mock-exams-screen")).MockExamsScreen,
-    ),
+    component: lazyScreen(async () => (await later()).MockExamsScreen),
   },
   NewMock: {
     link: "mocks/new",
-    component: lazyScreen(
-      async () => (await import("./mock-entry-screen")).NewMockScreen,
-    ),
+    component: lazyScreen(async () => (await later()).NewMockScreen),
   },
   EditMock: {
     link: "mocks/:mockId/edit",
-    component: lazyScreen(
-      async () => (await import("./mock-entry-screen")).EditMockScreen,
-    ),
+    component: lazyScreen(async () => (await later()).EditMockScreen),
   },
   Analysis: {
     link: "mocks/:mockId",
-    component: lazyScreen(
-      async () => (await import("./analysis-screen")).AnalysisScreen,
-    ),
+    component: lazyScreen(async () => (await later()).AnalysisScreen),
   },
 };

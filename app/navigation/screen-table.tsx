@@ -26,6 +26,10 @@ export type ScreenTable<Params extends ParamList> = {
   };
 };
 
+export function later(): Promise<typeof import("./later")> {
+  return import("./later");
+}
+
 export function lazyScreen<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {

@@ -5,7 +5,7 @@ import { mentorScreens } from "@/app/mentor/screens";
 import { mistakeScreens } from "@/app/mistakes/screens";
 import { mockScreens } from "@/app/mocks/screens";
 import { Flow } from "@/app/navigation/flow";
-import { lazyScreen } from "@/app/navigation/screen-table";
+import { later, lazyScreen } from "@/app/navigation/screen-table";
 import { tabScreens } from "@/app/navigation/tabs";
 import { notebookScreens } from "@/app/notebook/screens";
 import { parentScreens } from "@/app/parents/screens";
@@ -15,6 +15,8 @@ import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
 import { loadLater } from "@/components/ui/load-later";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { useMistakeWatch } from "@/hooks/mistakes/use-mistake-watch";
+import { useToday } from "@/hooks/study/use-today";
+import { useWeek } from "@/hooks/study/use-week";
 import { AccountProvider } from "@/hooks/sync/account-provider";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
@@ -36,32 +38,37 @@ const studentScreens = {
   Terms,
 };
 
-const FirstSyncScreen = lazyScreen(
-  async () => (await import("@/app/account/first-sync-screen")).FirstSyncScreen,
-);
-const BackgroundWork = loadLater(
-  async () => (await import("./background-work")).BackgroundWork,
-);
+const FirstSyncScreen = lazyScreen(async () => (await later()).FirstSyncScreen);
+const BackgroundWork = loadLater(async () => (await later()).BackgroundWork);
 const HEAD_START_MS = 400;
 
 export function StudentRoot({ userId }: { userId: string }): ReactElement {
   const online = useOnline();
-  // The first screen is drawn before anything else competes for the processor.
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
     <AccountProvider userId={userId}>
       <StudentFlow />
       <SaveFailureNotice />
       <ErrorBoundary fallback={null} resetKeys={[online]}>
         <PlanKeeper />
-        {settled && <BackgroundWork />}
+      </ErrorBoundary>
+      <ErrorBoundary fallback={null} resetKeys={[online]}>
+        <AfterHome />
       </ErrorBoundary>
     </AccountProvider>
   );
+}
+
+/** Home is drawn before anything else competes for the processor and the connection. */
+function AfterHome(): ReactElement | null {
+  const arrived = useHasArrived("ready");
+  const drawn = !!useWeek(useToday()) && arrived;
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    if (!drawn) return;
+    const timer = setTimeout(() => setSettled(true), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [drawn]);
+  return settled ? <BackgroundWork /> : null;
 }
 
 function StudentFlow(): ReactElement {

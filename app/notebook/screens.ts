@@ -1,4 +1,8 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 
 export type NotebookParams = {
   Page: { pageId: string; questionId?: string };
@@ -8,8 +12,6 @@ export const notebookScreens: ScreenTable<NotebookParams> = {
   Page: {
     link: "pages/:pageId",
     options: { fullScreenGestureEnabled: false },
-    component: lazyScreen(
-      async () => (await import("@/app/notebook/page-screen")).PageScreen,
-    ),
+    component: lazyScreen(async () => (await later()).PageScreen),
   },
 };

@@ -1,18 +1,18 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 
 export type ParentParams = { ParentAccess: undefined; ParentPanel: undefined };
 
 export const parentScreens: ScreenTable<ParentParams> = {
   ParentAccess: {
     link: "parent-access",
-    component: lazyScreen(
-      async () => (await import("./parent-access-screen")).ParentAccessScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ParentAccessScreen),
   },
   ParentPanel: {
     link: "parent",
-    component: lazyScreen(
-      async () => (await import("./parent-panel-screen")).ParentPanelScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ParentPanelScreen),
   },
 };

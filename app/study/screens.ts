@@ -1,4 +1,8 @@
-import { lazyScreen, type ScreenTable } from "@/app/navigation/screen-table";
+import {
+  later,
+  lazyScreen,
+  type ScreenTable,
+} from "@/app/navigation/screen-table";
 import { HomeScreen } from "@/app/study/home-screen";
 
 export type StudyTabs = { Home: undefined; Topics: undefined };
@@ -6,9 +10,7 @@ export const studyTabs: ScreenTable<StudyTabs> = {
   Home: { link: "home", component: HomeScreen },
   Topics: {
     link: "topics",
-    component: lazyScreen(
-      async () => (await import("./topics-screen")).TopicsScreen,
-    ),
+    component: lazyScreen(async () => (await later()).TopicsScreen),
   },
 };
 
@@ -16,9 +18,7 @@ export type OnboardingParams = { Onboarding: undefined };
 export const onboardingScreens: ScreenTable<OnboardingParams> = {
   Onboarding: {
     link: "onboarding",
-    component: lazyScreen(
-      async () => (await import("./onboarding-screen")).OnboardingScreen,
-    ),
+    component: lazyScreen(async () => (await later()).OnboardingScreen),
   },
 };
 
@@ -30,14 +30,10 @@ export type StudyParams = {
 export const studyScreens: ScreenTable<StudyParams> = {
   Plan: {
     link: "plan",
-    component: lazyScreen(
-      async () => (await import("./plan-screen")).PlanScreen,
-    ),
+    component: lazyScreen(async () => (await later()).PlanScreen),
   },
   ExamSettings: {
     link: "exam",
-    component: lazyScreen(
-      async () => (await import("./exam-settings-screen")).ExamSettingsScreen,
-    ),
+    component: lazyScreen(async () => (await later()).ExamSettingsScreen),
   },
 };

@@ -1,0 +1,30 @@
+// Everything that Home does not need, as one download. With a download for each screen, Expo
+// would move the code that any two of them share into a file that is fetched before Home.
+export { PageScreen } from "@/app/notebook/page-screen";
+export { TopicsScreen } from "@/app/study/topics-screen";
+export { OnboardingScreen } from "@/app/study/onboarding-screen";
+export { PlanScreen } from "@/app/study/plan-screen";
+export { ExamSettingsScreen } from "@/app/study/exam-settings-screen";
+export { NotebookScreen } from "@/app/mistakes/notebook-screen";
+export { MistakesScreen } from "@/app/mistakes/mistakes-screen";
+export { MistakeScreen } from "@/app/mistakes/mistake-screen";
+export { PictureScreen } from "@/app/mistakes/picture-screen";
+export { SolveScreen } from "@/app/mistakes/solve-screen";
+export { MentorScreen } from "@/app/mentor/mentor-screen";
+export { ConversationScreen } from "@/app/mentor/conversation-screen";
+export { MockExamsScreen } from "@/app/mocks/mock-exams-screen";
+export { NewMockScreen } from "@/app/mocks/mock-entry-screen";
+export { EditMockScreen } from "@/app/mocks/mock-entry-screen";
+export { AnalysisScreen } from "@/app/mocks/analysis-screen";
+export { ParentAccessScreen } from "@/app/parents/parent-access-screen";
+export { ParentPanelScreen } from "@/app/parents/parent-panel-screen";
+export { ForgotPasswordScreen } from "@/app/account/forgot-password-screen";
+export { NewPasswordScreen } from "@/app/account/new-password-screen";
+export { RoleScreen } from "@/app/account/role-screen";
+export { ProfileScreen } from "@/app/account/profile-screen";
+export { ParentProfileScreen } from "@/app/account/parent-profile-screen";
+export { PaywallScreen } from "@/app/account/paywall-screen";
+export { PrivacyScreen } from "@/app/account/legal-screen";
+export { TermsScreen } from "@/app/account/legal-screen";
+export { FirstSyncScreen } from "@/app/account/first-sync-screen";
+export { BackgroundWork } from "@/app/navigation/background-work";
