@@ -14,7 +14,7 @@ export function useStudentExit(): StudentExit {
   const account = useAccount();
 
   async function mayLeave(): Promise<boolean> {
-    await account.sync.run();
+    if (account.status.getState().pending > 0) await account.sync.run();
     const count = account.status.getState().pending;
     return (
       count === 0 ||
