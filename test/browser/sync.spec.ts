@@ -124,6 +124,7 @@ test("changes that met a 401 wait for their own student, unseen by another who s
     await onServer(sibling),
   ];
   await openAs(page, student);
+  await expect(page.getByRole("checkbox").first()).toBeVisible();
   await goOffline(page);
   await addMock(page);
   await tickTask(page, 0);
