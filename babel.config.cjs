@@ -3,4 +3,5 @@ module.exports = {
     ["babel-preset-expo", { jsxImportSource: "nativewind" }],
     "nativewind/babel",
   ],
+  env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
 };
