@@ -19,11 +19,12 @@ export function FormulaBox({
   formula: Formula;
   size: TextSize;
 }): ReactElement {
-  const drawing = useDrawings([formula]).get(formula);
+  const { get, isLoading } = useDrawings([formula]);
+  const drawing = get(formula);
   const label = readableTex(formula.tex);
   if (!drawing) {
     return (
-      <View className={`${BOX} p-3`}>
+      <View aria-busy={isLoading} className={`${BOX} p-3`}>
         <Text variant={size} className="text-center">
           {label}
         </Text>

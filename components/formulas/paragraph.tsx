@@ -114,6 +114,7 @@ export function Paragraph({
   return (
     <Text
       variant={size}
+      aria-busy={loaded.isLoading}
       style={{ lineHeight: lineHeightFor(drawings.flat(), size) }}
     >
       {spans.map(nodeOf)}

@@ -25,7 +25,7 @@ function MistakeCard({ id }: { id: string }): ReactElement | null {
         caption={answer ? t("about.storedAnswer", { answer }) : undefined}
       />
       {!!(imagePath || questionText) && (
-        <View className="p-3">
+        <View className={imagePath ? "items-center p-3" : "p-3"}>
           {imagePath ? (
             <Picture
               attachment={{
@@ -34,7 +34,7 @@ function MistakeCard({ id }: { id: string }): ReactElement | null {
                 pages: 1,
                 pick: null,
               }}
-              height={160}
+              maxHeight={200}
             />
           ) : (
             <RichText text={questionText} size="body" />

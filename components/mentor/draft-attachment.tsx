@@ -10,15 +10,18 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { useQuestionChoices } from "@/hooks/mentor/use-attachment";
+import { useQuestionsOn } from "@/hooks/mentor/use-attachment";
 import type { Draft } from "@/lib/mentor/draft";
+import type { PickedQuestion } from "@/shared/mentor/messages";
 
 /** The file that will go with the message: its preview, its upload, and the choice of one question on it. */
 export function DraftAttachment({ draft }: { draft: Draft }): ReactElement {
   const { t } = useTranslation("mentor");
   const attachment = useStore(draft.state, (state) => state.attachment);
   const upload = useStore(draft.state, (state) => state.upload);
-  const choices = useQuestionChoices(attachment);
+  const hasPages = !!attachment && attachment.pages > 1;
+  const count =
+    useQuestionsOn(hasPages ? null : attachment, 1).data?.length ?? 0;
   const [isPicking, setPicking] = useState(false);
   const media = upload?.media;
 
@@ -28,13 +31,18 @@ export function DraftAttachment({ draft }: { draft: Draft }): ReactElement {
     return media.kind === "pdf" ? media.name : t("attachment.photo");
   }
 
+  function choose(pick: PickedQuestion | null): void {
+    draft.setAttachment(attachment && { ...attachment, pick });
+    setPicking(false);
+  }
+
   return (
     <Card className="flex-row items-center gap-0 p-2 pr-0">
-      <View className="w-14">
+      <View className="h-14 w-14 items-center justify-center">
         <Picture
           attachment={attachment}
           localUri={media?.kind === "image" ? media.uri : undefined}
-          height={56}
+          maxHeight={56}
         />
       </View>
       <View className="flex-1 gap-1 px-2.5">
@@ -50,13 +58,11 @@ export function DraftAttachment({ draft }: { draft: Draft }): ReactElement {
               label={t("attachment.uploading")}
             />
           ))}
-        {choices.length > 1 && (
-          <Text variant="caption">
-            {t("pick.found", { count: choices.length })}
-          </Text>
+        {count > 1 && (
+          <Text variant="caption">{t("pick.found", { count })}</Text>
         )}
       </View>
-      {choices.length > 1 && (
+      {(hasPages || count > 1) && (
         <Button
           compact
           variant="tinted"
@@ -73,12 +79,9 @@ export function DraftAttachment({ draft }: { draft: Draft }): ReactElement {
       {isPicking && attachment && (
         <QuestionPicker
           attachment={attachment}
-          choices={choices}
           onClose={() => setPicking(false)}
-          onPick={(pick) => {
-            draft.setAttachment({ ...attachment, pick });
-            setPicking(false);
-          }}
+          onPick={choose}
+          otherwise={{ label: t("pick.all"), onPress: () => choose(null) }}
         />
       )}
     </Card>

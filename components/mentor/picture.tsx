@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui/icon";
-import { useAttachmentUri } from "@/hooks/mentor/use-attachment";
+import { usePageUri } from "@/hooks/mentor/use-attachment";
 import type { Attachment } from "@/lib/mentor/turns";
 import type { Box } from "@/shared/geometry/box";
 import { WHOLE } from "@/shared/mistakes/picture";
@@ -20,36 +20,42 @@ export function placedAt({ x, y, w, h }: Box): ViewStyle {
 
 interface PictureProps {
   attachment: Attachment | null;
+  /** Given, this page is shown whole. */
+  page?: number;
   /** Shown until the attachment is stored. */
   localUri?: string;
-  /** Left out, the picture is as tall as its width asks. */
-  height?: number;
+  maxHeight?: number;
   /** Laid over the picture. */
   children?: ReactNode;
 }
 
-/** A photo, the question picked on it, or a PDF's first page. */
+/** The question picked on an attachment, or else its first page. */
 export function Picture({
   attachment,
+  page,
   localUri,
-  height,
+  maxHeight,
   children,
 }: PictureProps): ReactElement {
-  const uri = useAttachmentUri(attachment) ?? localUri;
-  const [imageAspect, setImageAspect] = useState(3 / 4);
-  const { x, y, w, h } = attachment?.pick?.box ?? WHOLE;
+  const pick = page ? null : attachment?.pick;
+  const uri = usePageUri(attachment, page ?? pick?.page ?? 1) ?? localUri;
+  const [imageAspect, setImageAspect] = useState(Math.SQRT1_2);
+  const { x, y, w, h } = pick?.box ?? WHOLE;
   const aspectRatio = (imageAspect * w) / h;
   return (
     <View
-      className="min-h-12 items-center justify-center overflow-hidden rounded-xl border border-border bg-surface"
-      style={{ height }}
+      className="w-full"
+      style={{ maxWidth: maxHeight && maxHeight * aspectRatio }}
     >
-      {uri ? (
-        <View
-          className="w-full overflow-hidden bg-paper"
-          style={{ aspectRatio, maxWidth: height && height * aspectRatio }}
-        >
-          <View style={placedAt({ x: -x / w, y: -y / h, w: 1 / w, h: 1 / h })}>
+      <View
+        className="w-full items-center justify-center overflow-hidden rounded-lg border border-border bg-surface"
+        style={{ aspectRatio }}
+      >
+        {uri ? (
+          <View
+            className="bg-paper"
+            style={placedAt({ x: -x / w, y: -y / h, w: 1 / w, h: 1 / h })}
+          >
             <Image
               source={{ uri }}
               recyclingKey={uri}
@@ -61,14 +67,14 @@ export function Picture({
               }
             />
           </View>
-          {children}
-        </View>
-      ) : (
-        <Icon
-          name={attachment?.type === "image" ? "image" : "description"}
-          color="muted"
-        />
-      )}
+        ) : (
+          <Icon
+            name={attachment?.type === "image" ? "image" : "description"}
+            color="muted"
+          />
+        )}
+        {children}
+      </View>
     </View>
   );
 }

@@ -36,12 +36,10 @@ export const QuestionBubble = memo(function QuestionBubble(
     <View className="items-end gap-1.5 px-4 py-2">
       {attachment && (
         <Touchable
-          className="w-56 items-end gap-1"
+          className="w-64 items-end gap-1"
           onPress={() => act("view", id)}
         >
-          <View className="w-full">
-            <Picture attachment={attachment} height={180} />
-          </View>
+          <Picture attachment={attachment} maxHeight={200} />
           <Text variant="caption">{attachmentName(t, attachment)}</Text>
         </Touchable>
       )}

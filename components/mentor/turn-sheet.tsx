@@ -5,11 +5,14 @@ import { attachmentName } from "@/components/mentor/attachment-name";
 import { PagePicker } from "@/components/mentor/page-picker";
 import { Picture } from "@/components/mentor/picture";
 import { Sheet } from "@/components/ui/sheet";
+import { useAddMistake } from "@/hooks/mentor/use-add-mistake";
 import { useSaveNotes } from "@/hooks/mentor/use-save-notes";
 import type { OpenSheet } from "@/hooks/mentor/use-turn-actions";
 import { showError } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
-import { attachmentFor } from "@/lib/mentor/turns";
+import { attachmentFor, pagesOf } from "@/lib/mentor/turns";
+import type { PickedQuestion } from "@/shared/mentor/messages";
+import { WHOLE } from "@/shared/mistakes/picture";
 
 interface TurnSheetProps {
   conversation: Conversation;
@@ -24,6 +27,7 @@ export function TurnSheet({
 }: TurnSheetProps): ReactElement | null {
   const { t } = useTranslation("mentor");
   const saveNotes = useSaveNotes(conversation);
+  const addMistake = useAddMistake(conversation);
   const attachment = attachmentFor(conversation.turns, turn.id);
 
   if (type === "more") {
@@ -35,23 +39,47 @@ export function TurnSheet({
       />
     );
   }
-  if (type === "view") {
+  if (type === "addNote" || type === "split") {
     return (
-      attachment && (
-        <Sheet visible title={attachmentName(t, attachment)} onClose={onClose}>
-          <Picture attachment={attachment} />
-        </Sheet>
-      )
+      <PagePicker
+        attachment={attachment}
+        onClose={onClose}
+        onPick={(place) => {
+          onClose();
+          saveNotes(type, turn, place).catch(showError);
+        }}
+      />
+    );
+  }
+  if (!attachment) return null;
+  if (type === "addMistake") {
+    const add = (pick: PickedQuestion): void => {
+      onClose();
+      addMistake({ ...turn, attachment: { ...attachment, pick } }).catch(
+        showError,
+      );
+    };
+    return (
+      <QuestionPicker
+        attachment={attachment}
+        onClose={onClose}
+        onPick={add}
+        otherwise={{
+          label: t("pick.addPage"),
+          onPress: (page) => add({ page, box: WHOLE }),
+        }}
+      />
     );
   }
   return (
-    <PagePicker
-      attachment={attachment}
-      onClose={onClose}
-      onPick={(place) => {
-        onClose();
-        saveNotes(type, turn, place).catch(showError);
-      }}
-    />
+    <Sheet visible title={attachmentName(t, attachment)} onClose={onClose}>
+      {attachment.pick ? (
+        <Picture attachment={attachment} />
+      ) : (
+        pagesOf(attachment).map((page) => (
+          <Picture key={page} attachment={attachment} page={page} />
+        ))
+      )}
+    </Sheet>
   );
 }

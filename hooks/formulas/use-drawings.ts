@@ -22,12 +22,21 @@ function drawingsOf(cache: AccountCache): Drawings {
   return drawings;
 }
 
+interface LoadedDrawings extends Pick<Drawings, "get"> {
+  /** False offline, where a formula's ordinary characters are all there will be. */
+  isLoading: boolean;
+}
+
 /** Loads these formulas' drawings, and renders again as they arrive. */
-export function useDrawings(formulas: Formula[]): Pick<Drawings, "get"> {
+export function useDrawings(formulas: Formula[]): LoadedDrawings {
   const drawings = drawingsOf(useCache());
   const waiting = useSyncExternalStore(
     drawings.subscribe,
     () => formulas.filter((each) => drawings.get(each) === undefined).length,
+  );
+  const isLoading = useSyncExternalStore(
+    drawings.subscribe,
+    () => waiting > 0 && !drawings.isStalled,
   );
   useEffect(() => {
     if (waiting === 0) return;
@@ -35,7 +44,7 @@ export function useDrawings(formulas: Formula[]): Pick<Drawings, "get"> {
     load();
     return onConnectionChange(load);
   }, [drawings, formulas, waiting]);
-  return drawings;
+  return { get: (formula) => drawings.get(formula), isLoading };
 }
 
 /** Loads the drawings of a text that is about to scroll into view, so that it is laid out only once. */

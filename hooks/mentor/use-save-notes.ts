@@ -4,7 +4,7 @@ import { useAddNotes } from "@/hooks/notebook/use-add-notes";
 import { hideToast, showToast } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
 import { splitQuestions } from "@/lib/mentor/split-questions";
-import type { Attachment, Turn } from "@/lib/mentor/turns";
+import { type Attachment, pagesOf, type Turn } from "@/lib/mentor/turns";
 
 /** An existing page, the page that was sent in chat, or, with neither, a new one. */
 export interface NotePlace {
@@ -34,7 +34,7 @@ export function useSaveNotes(conversation: Conversation): SaveNotes {
       pageId,
       source: attachment && {
         ...attachment,
-        pages: Array.from({ length: attachment.pages }, (_, at) => at + 1),
+        pages: attachment.pick ? [attachment.pick.page] : pagesOf(attachment),
       },
       title: conversation.state.getState().title,
       notes: notes.map((note) => ({

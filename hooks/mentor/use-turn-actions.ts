@@ -6,11 +6,11 @@ import type { Conversation } from "@/lib/mentor/conversation";
 import { attachmentFor, type Turn } from "@/lib/mentor/turns";
 
 export interface OpenSheet {
-  type: "view" | "more" | "addNote" | "split";
+  type: "view" | "more" | "addNote" | "split" | "addMistake";
   turn: Turn;
 }
 
-type Action = OpenSheet["type"] | "retry" | "regenerate" | "addMistake";
+type Action = OpenSheet["type"] | "retry" | "regenerate";
 export type Act = (action: Action, turnId: string) => void;
 
 interface TurnActions {
@@ -23,13 +23,14 @@ export function useTurnActions(conversation: Conversation): TurnActions {
   const [sheet, setSheet] = useState<OpenSheet>();
   const addMistake = useAddMistake(conversation);
   const saveNotes = useSaveNotes(conversation);
-
   const running = useRef(new Set<string>());
 
   async function run(action: Action, turn: Turn): Promise<void> {
     if (action === "retry" || action === "regenerate")
       return conversation[action](turn.id);
-    if (action === "addMistake") return addMistake(turn);
+    const isOnOnePage =
+      turn.attachment?.pick || (turn.attachment?.pages ?? 1) === 1;
+    if (action === "addMistake" && isOnOnePage) return addMistake(turn);
     const attachment = attachmentFor(conversation.turns, turn.id);
     if (action === "split" && attachment)
       return saveNotes(action, turn, { attachment });

@@ -18,6 +18,8 @@ const keyOf = ({ tex, display }: Formula): string =>
 
 /** Finds each formula's drawing in memory, else on the device, else on the server. */
 export class Drawings {
+  /** Whether the last call to the server failed. */
+  isStalled = false;
   private readonly known = new Map<string, Drawing | null>();
   private readonly unread = new Map<string, Formula>();
   /** Not on the device. They stay here until the server has answered for them. */
@@ -77,7 +79,11 @@ export class Drawings {
       // The latest to be wanted are the ones on screen.
       const batch = [...this.missing.values()].slice(-MAX_FORMULAS_PER_CALL);
       const drawings = await this.typeset(batch).catch(() => null);
-      if (!drawings) break;
+      this.isStalled = !drawings;
+      if (!drawings) {
+        this.notify();
+        break;
+      }
       const found = batch.map((formula, at): Found => [
         keyOf(formula),
         drawings[at] ?? null,
@@ -95,6 +101,10 @@ export class Drawings {
 
   private learn(found: Found[]): void {
     for (const [key, drawing] of found) this.known.set(key, drawing);
-    if (found.length > 0) this.listeners.forEach((listener) => listener());
+    if (found.length > 0) this.notify();
+  }
+
+  private notify(): void {
+    this.listeners.forEach((listener) => listener());
   }
 }

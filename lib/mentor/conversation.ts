@@ -120,7 +120,7 @@ export class Conversation {
 
   /** The old answer stays until the server has agreed to replace it. */
   async regenerate(id: string): Promise<void> {
-    if (this.isBusy) return;
+    if (this.live.has(id)) return;
     this.live.add(id);
     try {
       const stream = await openStream((options) =>

@@ -65,3 +65,11 @@ export function splitQuestions(answer: string): QuestionNote[] {
     ? listed
     : [{ questionNumber: null, text: answer.trim() }];
 }
+
+/** What an answer says about one question; all of it where it has no part with that number. */
+export function partAbout(answer: string, number?: number | null): string {
+  return (
+    splitQuestions(answer).find((note) => note.questionNumber === number)
+      ?.text ?? answer
+  );
+}

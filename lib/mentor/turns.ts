@@ -41,6 +41,10 @@ export function isAnswering({ status }: Answer): boolean {
   return status === "sending" || status === "streaming";
 }
 
+export function pagesOf({ pages }: Attachment): number[] {
+  return Array.from({ length: pages }, (_, at) => at + 1);
+}
+
 function attachmentOf(message: Message): Attachment | null {
   const { attachmentPath: fileId, attachmentType: type, pick } = message;
   return fileId && type

@@ -102,6 +102,33 @@ test("every page of a PDF reaches the mentor, and too long a one is refused with
   expect(await imagesSent(model, question)).toHaveLength(2);
 });
 
+test("a question on a PDF's second page goes to the mistake notebook with its part of the answer", async ({
+  page,
+  model,
+}) => {
+  const question = unique("All of them");
+  const text = Array.from(
+    { length: 20 },
+    (_, at) => `## Question ${at + 1}\nIdea ${at + 1}`,
+  ).join("\n");
+  await model.script({ match: question, text });
+  const { device } = await openChat(page);
+  await attach(page, "PDF", fixture("two-pages.pdf"));
+  await ask(page, question);
+  await expect(button(page, "Regenerate")).toBeInViewport();
+  await page.getByText("Idea 20").hover();
+  await page.mouse.wheel(0, -9000);
+
+  await button(page, "Add to mistake notebook").click();
+  await page.getByRole("radio", { name: "Page 2" }).click();
+  await page
+    .getByRole("radio", { name: "Question 8" })
+    .click({ timeout: 60_000 });
+  await expect
+    .poll(() => device.sync.run().then(() => device.store.list("mistakeCrop")))
+    .toMatchObject([{ questionNumber: 8, mentorNote: "Idea 8" }]);
+});
+
 test("a 3 MB soru.HEIC is previewed and reaches the mentor as a JPEG", async ({
   page,
   model,
