@@ -5,7 +5,7 @@ import type { Drawing } from "@/shared/formulas/routes";
 const SHELVES = 4096;
 const SHELF_SIZE = 3;
 
-export type DeviceCache = Pick<AccountCache, "get" | "getMany" | "set">;
+export type DeviceCache = Pick<AccountCache, "getMany" | "setMany">;
 export type SavedDrawing = [key: string, drawing: Drawing];
 
 function shelfOf(key: string): string {
@@ -40,6 +40,7 @@ export async function saveDrawings(
     const shelf = shelves.get(name) ?? parse(stored[at] ?? null);
     shelves.set(name, [saved, ...shelf].slice(0, SHELF_SIZE));
   });
-  for (const [name, shelf] of shelves)
-    await cache.set(name, JSON.stringify(shelf));
+  await cache.setMany(
+    [...shelves].map(([name, shelf]) => [name, JSON.stringify(shelf)]),
+  );
 }

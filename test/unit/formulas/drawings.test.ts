@@ -13,11 +13,10 @@ function device() {
   const values = new Map<string, string | null>();
   return {
     values,
-    get: async (key: string) => values.get(key) ?? null,
     getMany: async (keys: string[]) =>
       keys.map((key) => values.get(key) ?? null),
-    set: async (key: string, value: string | null) =>
-      void values.set(key, value),
+    setMany: async (changes: [string, string | null][]) =>
+      changes.forEach((change) => values.set(...change)),
   };
 }
 
