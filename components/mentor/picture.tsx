@@ -4,8 +4,11 @@ import { View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { usePageUri } from "@/hooks/mentor/use-attachment";
 import type { Attachment } from "@/lib/mentor/turns";
-import type { Box } from "@/shared/geometry/box";
+import { type Box, padBox } from "@/shared/geometry/box";
 import { WHOLE } from "@/shared/mistakes/picture";
+
+/** The finder's boxes touch the print. */
+export const withMargin = (box: Box): Box => padBox(box, 0.01);
 
 /** Lays a view over a part of its parent, given in fractions. */
 export function placedAt({ x, y, w, h }: Box): ViewStyle {
@@ -40,7 +43,7 @@ export function Picture({
   const pick = page ? null : attachment?.pick;
   const uri = usePageUri(attachment, page ?? pick?.page ?? 1) ?? localUri;
   const [imageAspect, setImageAspect] = useState(Math.SQRT1_2);
-  const { x, y, w, h } = pick?.box ?? WHOLE;
+  const { x, y, w, h } = pick ? withMargin(pick.box) : WHOLE;
   const aspectRatio = (imageAspect * w) / h;
   return (
     <View

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Picture, placedAt } from "@/components/mentor/picture";
+import { Picture, placedAt, withMargin } from "@/components/mentor/picture";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
@@ -32,7 +32,7 @@ function QuestionBox({
   const isPicked =
     picked?.page === page && intersectionOverUnion(picked.box, box) > 0.5;
   return (
-    <View className="justify-center" style={placedAt(box)}>
+    <View className="justify-center" style={placedAt(withMargin(box))}>
       <Touchable
         role="radio"
         aria-checked={isPicked}

@@ -4,6 +4,7 @@ import { AnswerSheet } from "@/components/mentor/answer-sheet";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { PagePicker } from "@/components/mentor/page-picker";
 import { Picture } from "@/components/mentor/picture";
+import { QuestionPicker } from "@/components/mentor/question-picker";
 import { Sheet } from "@/components/ui/sheet";
 import { useAddMistake } from "@/hooks/mentor/use-add-mistake";
 import { useSaveNotes } from "@/hooks/mentor/use-save-notes";
