@@ -52,12 +52,21 @@ export function readableTex(tex: string): string {
     return next(depth + 1).trim();
   }
 
+  function neighbour(index: number, step: number): string {
+    while (tokens[index] === " ") index += step;
+    const token = tokens[index] ?? "";
+    return signs.get(token.slice(1)) ?? token;
+  }
+
   function fraction(depth: number): string {
-    const before = tokens[at - 2] ?? "";
+    const before = neighbour(at - 2, -1);
     const text = `${grouped(argument(depth))}/${grouped(argument(depth))}`;
-    // "1/2x" and "21/2" would read as other numbers.
+    // "1/2x", "21/2" and "1÷2/3" would read as other numbers.
     const touches =
-      /^[\w)}]$/.test(before) || /^[\w(^]$/.test(tokens[at] ?? "");
+      /^[\w)}/:÷]$/.test(before) ||
+      /^(?:[\w(^α-ω]|\\(?!right|end|text|q?quad)[a-z]+)$/.test(
+        neighbour(at, 1),
+      );
     return touches ? `(${text})` : text;
   }
 

@@ -65,6 +65,7 @@ test.each([
   [tex`\frac{a+b}{2}`, "(a+b)/2"],
   [tex`\frac{1}{2}x`, "(1/2)x"],
   [tex`2\frac12`, "2(1/2)"],
+  [tex`1 \div \frac23 = \frac43\pi`, "1 ÷ (2/3) = (4/3)π"],
   [tex`\frac{-b\pm\sqrt{b^2-4ac}}{2a}`, "(-b±√(b²-4ac))/(2a)"],
   [tex`\sqrt[3]{8} \le 2^{x+1}`, "³√8 ≤ 2^(x+1)"],
   [tex`m(\hat{A})=30^\circ`, "m(A\u0302)=30°"],
