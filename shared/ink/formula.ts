@@ -1,6 +1,9 @@
 import { type Box, joinBoxes, padBox, type Point } from "@/shared/geometry/box";
 import { boxAround, gapBetween } from "@/shared/notebook/geometry";
 
+/** Each is compared with every stroke. A formula further on is left to the model. */
+const BARS_CHECKED = 50;
+
 function isFlat({ w, h }: Box): boolean {
   return h < 0.3 * w;
 }
@@ -13,7 +16,8 @@ function touches(a: Box, b: Box): boolean {
 /** An equals sign or a fraction bar: a flat stroke that touches nothing, as no letter's bar does. */
 export function looksLikeFormula(ink: Point[][]): boolean {
   const boxes = ink.map(boxAround);
-  return boxes.filter(isFlat).some((bar) => {
+  const bars = boxes.filter(isFlat).slice(0, BARS_CHECKED);
+  return bars.some((bar) => {
     const within = (area: Box): Box[] =>
       boxes.filter((box) => box !== bar && touches(box, area));
     const beside = { ...bar, x: bar.x - 0.15 * bar.w, w: 1.3 * bar.w };
