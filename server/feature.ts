@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 import type { Database } from "@/server/database/database";
 import type { Handler } from "@/server/http/implement";
+import { oncePer } from "@/server/once-per";
 import type { Environment, Settings } from "@/server/settings";
 
 /** What one running server gives each of its features. */
@@ -36,9 +37,5 @@ export type FeatureFactory = (context: Context) => Feature;
 export function perServer<Service>(
   create: (context: Context) => Service,
 ): (context: Context) => Service {
-  const services = new WeakMap<Context, Service>();
-  return (context) => {
-    if (!services.has(context)) services.set(context, create(context));
-    return services.get(context) as Service;
-  };
+  return oncePer(create);
 }

@@ -1,10 +1,11 @@
 import { randomBytes } from "node:crypto";
 import dayjs from "dayjs";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { eq, lte, sql } from "drizzle-orm";
 import { sessions, users } from "@/drizzle/schema/auth";
 import { toUser } from "@/server/auth/accounts";
 import type { Database } from "@/server/database/database";
 import { digest } from "@/server/digest";
+import { oncePer } from "@/server/once-per";
 import type { Session, User } from "@/shared/auth/routes";
 
 const idleDays = 60;
@@ -31,14 +32,9 @@ export async function startSession(
   return { token, user };
 }
 
-/** Use keeps a session alive, at the cost of one write a day. */
-export async function userOfSession(
-  db: Database,
-  token: string,
-  now: Date,
-): Promise<User | null> {
-  const isThisSession = eq(sessions.tokenHash, digest(token));
-  const [found] = await db
+/** Runs on every request, so it is built once. It has no name, which a connection pooler could lose. */
+const sessionQuery = oncePer((db: Database) =>
+  db
     .select({
       id: users.id,
       email: users.email,
@@ -48,12 +44,26 @@ export async function userOfSession(
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(isThisSession, gt(sessions.expiresAt, now)));
-  if (!found) return null;
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .prepare(""),
+);
+
+/** Use keeps a session alive, at the cost of one write a day. */
+export async function userOfSession(
+  db: Database,
+  token: string,
+  now: Date,
+): Promise<User | null> {
+  const tokenHash = digest(token);
+  const [found] = await sessionQuery(db).execute({ tokenHash });
+  if (!found || found.expiresAt <= now) return null;
 
   const expiresAt = expiryFrom(now);
   if (dayjs(expiresAt).diff(found.expiresAt, "day") >= 1) {
-    await db.update(sessions).set({ expiresAt }).where(isThisSession);
+    await db
+      .update(sessions)
+      .set({ expiresAt })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return toUser(found);
 }

@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import { migrationsFolder } from "@/drizzle/migrations-folder";
 import type { Database, OpenDatabase } from "@/server/database/database";
 import { refuseNewerFormat } from "@/server/database/format";
+import { oncePer } from "@/server/once-per";
 import { SetupError } from "@/server/setup-error";
 
 const connectionTimeoutMillis = 8_000;
@@ -32,10 +33,12 @@ async function migrateAlone(connectionString: string): Promise<void> {
 /** Drizzle never gives a connection back if BEGIN fails, so database restarts would empty the pool. */
 function overPool(pool: pg.Pool): Database {
   const db: Database = drizzle(pool);
+  const over = oncePer((client: pg.PoolClient): Database => drizzle(client));
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    const connection: Database = drizzle(client);
-    return connection.transaction(work, config).finally(() => client.release());
+    return over(client)
+      .transaction(work, config)
+      .finally(() => client.release());
   };
   return db;
 }
