@@ -25,8 +25,9 @@ async function emptyCluster(): Promise<Blob> {
   return new Blob([await readFile(snapshot)]);
 }
 
-export async function openMemoryDatabase(): Promise<OpenDatabase> {
-  return migratePglite(
-    await PGlite.create({ loadDataDir: await emptyCluster() }),
-  );
+/** `dump` is SQL to load before migrating. */
+export async function openMemoryDatabase(dump?: string): Promise<OpenDatabase> {
+  const engine = await PGlite.create({ loadDataDir: await emptyCluster() });
+  if (dump) await engine.exec(dump);
+  return migratePglite(engine);
 }
