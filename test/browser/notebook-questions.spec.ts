@@ -76,10 +76,10 @@ test("boxes are resized, removed and drawn offline, and stay so", async ({
   await expect(page.getByText("You're offline").last()).toBeVisible();
   const heightOf = async (name: string) =>
     (await box(page, name).boundingBox())?.height;
-  const foundHeight = (await heightOf("Question 1"))!;
+  const foundHeight = (await heightOf("Question 5"))!;
 
-  await box(page, "Question 1").click();
-  const corner = await pointIn(box(page, "Question 1"), 1, 1);
+  await box(page, "Question 5").click();
+  const corner = await pointIn(box(page, "Question 5"), 1, 1);
   await drag(page, [corner, { x: corner.x, y: corner.y + 40 }]);
   await box(page, "Question 6").click();
   await page.getByRole("button", { name: "Remove box" }).click();
@@ -93,7 +93,7 @@ test("boxes are resized, removed and drawn offline, and stay so", async ({
   await page.reload();
   await expect(box(page, "Box 6")).toBeChecked();
   await expect(box(page, "Question 6")).toBeHidden();
-  expect(await heightOf("Question 1")).toBeCloseTo(foundHeight + 40, 0);
+  expect(await heightOf("Question 5")).toBeCloseTo(foundHeight + 40, 0);
 });
 
 test("a box opens a chat with its page attached", async ({ page }) => {
