@@ -61,7 +61,7 @@ export function AddedRow({
             {item.questionNumber}
           </Text>
         )}
-      </View>{" "}
+      </View>
       <View className={options}>
         {layout === "compact" && <Text variant="strong">{question}</Text>}
         <OptionRow

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CropImage, type Placement } from "@/components/mistakes/crop-image";
 import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
@@ -32,13 +32,9 @@ export function CropPicture({
       style={{ aspectRatio: picture.aspect }}
     >
       {uri !== undefined && (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          cachePolicy="none"
-          contentFit="fill"
-          draggable={false}
-          accessibilityLabel={t("picture.label")}
+        <CropImage
+          uri={uri}
+          label={t("picture.label")}
           style={isCut(picture) ? placeAt(WHOLE) : place(WHOLE)}
         />
       )}
@@ -70,11 +66,6 @@ export function CropPicture({
     </View>
   );
 }
-
-type Placement = { position: "absolute" } & Record<
-  "left" | "top" | "width" | "height",
-  `${number}%`
->;
 
 /** Lays a view over a box given in fractions of its parent. */
 function placeAt({ x, y, w, h }: Box): Placement {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useState, useTransition } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChartSheet } from "@/components/mistakes/chart-sheet";
@@ -35,10 +35,9 @@ export function FilterBar({
     <View className="gap-1">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField
-            label={t("list.search")}
-            value={filter.query ?? ""}
-            onChangeText={(query) => onChange({ ...filter, query })}
+          <Search
+            query={filter.query ?? ""}
+            onChange={(query) => onChange({ ...filter, query })}
           />
         </View>
         <IconButton
@@ -72,5 +71,28 @@ export function FilterBar({
         open && <FacetSheet {...sheet} facet={open} filter={filter} />
       )}
     </View>
+  );
+}
+
+/** Shows each letter at once, and lets the list catch up. */
+function Search({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactElement {
+  const { t } = useTranslation("mistakes");
+  const [typed, setTyped] = useState(query);
+  const [isCatchingUp, startTransition] = useTransition();
+  return (
+    <SearchField
+      label={t("list.search")}
+      value={isCatchingUp ? typed : query}
+      onChangeText={(text) => {
+        setTyped(text);
+        startTransition(() => onChange(text));
+      }}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import {
+  memo,
   type ReactElement,
   type ReactNode,
   useCallback,
-  useDeferredValue,
   useMemo,
   useState,
 } from "react";
@@ -56,7 +56,7 @@ export function MistakeList(props: MistakeListProps): ReactElement {
   );
 }
 
-function FilteredList({
+const FilteredList = memo(function FilteredList({
   mistakes,
   opensOn = {},
   lead,
@@ -67,10 +67,10 @@ function FilteredList({
   const today = useToday();
   const selection = useSelection();
   const [filter, setFilter] = useState(opensOn);
-  const settledFilter = useDeferredValue(filter);
+
   const shown = useMemo(
-    () => filterMistakes(mistakes, settledFilter, today),
-    [mistakes, settledFilter, today],
+    () => filterMistakes(mistakes, filter, today),
+    [mistakes, filter, today],
   );
 
   const { ids, toggle } = selection;
@@ -80,7 +80,7 @@ function FilteredList({
   );
   const renderItem = useCallback<ListRenderItem<Mistake>>(
     ({ item }) => (
-      <View className="px-1.5 pb-3">
+      <View className="px-1.5 pb-3 web:[contain:content]">
         <MistakeCard
           mistake={item}
           today={today}
@@ -136,7 +136,7 @@ function FilteredList({
       />
     </>
   );
-}
+});
 
 function idOf({ id }: Mistake): string {
   return id;

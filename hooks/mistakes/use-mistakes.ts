@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo } from "react";
 import { useExam } from "@/hooks/mistakes/use-exam";
+import { useWhileFocused } from "@/hooks/mistakes/use-while-focused";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
 import { reuseMistake } from "@/lib/mistakes/reuse-mistake";
@@ -8,20 +9,23 @@ import { joinMistakes, type Mistake } from "@/shared/mistakes/mistake";
 /** The whole notebook, newest first. Undefined while it loads, or is still on its way to a new device. */
 export function useMistakes(): Mistake[] | undefined {
   const { examDate } = useExam();
-  // Deferred, so that a tap is painted before thousands of mistakes are joined again.
-  const hasArrived = useDeferredValue(useHasArrived("listsReady"));
-  const items = useDeferredValue(useRecords("mistakeItem"));
-  const crops = useDeferredValue(useRecords("mistakeCrop"));
-  const attempts = useDeferredValue(useRecords("mistakeAttempt"));
-  const mistakes = useMemo(
+  const hasArrived = useHasArrived("listsReady");
+  const items = useRecords("mistakeItem");
+  const crops = useRecords("mistakeCrop");
+  const attempts = useRecords("mistakeAttempt");
+  const latest = useMemo(
     () =>
-      items &&
-      crops &&
-      attempts &&
-      joinMistakes({ items, crops, attempts }, examDate, reuseMistake),
-    [items, crops, attempts, examDate],
+      items && crops && attempts && (hasArrived || items.length > 0)
+        ? { items, crops, attempts }
+        : undefined,
+    [hasArrived, items, crops, attempts],
   );
-  return hasArrived || mistakes?.length ? mistakes : undefined;
+  // Thousands of mistakes are joined again only on a screen in view, and after the tap is painted.
+  const records = useDeferredValue(useWhileFocused(latest));
+  return useMemo(
+    () => records && joinMistakes(records, examDate, reuseMistake),
+    [records, examDate],
+  );
 }
 
 /** Undefined while loading, and null if there is no such mistake. */

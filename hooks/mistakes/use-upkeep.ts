@@ -8,6 +8,7 @@ import { countMistakes } from "@/lib/mistakes/count";
 import { cutBacklog } from "@/lib/mistakes/cut";
 import { ledgerOf } from "@/lib/mistakes/ledger";
 import { scissors } from "@/lib/mistakes/scissors";
+import type { Account } from "@/lib/sync/account";
 import { coalesce } from "@/lib/sync/coalesce";
 import { localDay } from "@/shared/time/day";
 
@@ -19,13 +20,7 @@ const RETRY_MS = 60_000;
 export function useUpkeep(): void {
   const account = useAccount();
   const { toCount, toCut } = ledgerOf(account);
-  const { count, cut } = useMemo(
-    () => ({
-      count: coalesce(() => countMistakes(account, localDay(Date.now()))),
-      cut: coalesce(() => cutBacklog(account, scissors)),
-    }),
-    [account],
-  );
+  const { count, cut } = useMemo(() => jobsOf(account), [account]);
 
   const hasMistakes = useHasArrived("listsReady");
   const uncounted = useStore(toCount.additions);
@@ -42,6 +37,15 @@ export function useUpkeep(): void {
     () => (hasInk ? keepRunning(cut) : undefined),
     [cut, hasInk, uncut, isOnline],
   );
+}
+
+function jobsOf(
+  account: Account,
+): Record<"count" | "cut", () => Promise<void>> {
+  return {
+    count: coalesce(() => countMistakes(account, localDay(Date.now()))),
+    cut: coalesce(() => cutBacklog(account, scissors)),
+  };
 }
 
 /** Work that fails stays in its backlog for a later run. */

@@ -19,34 +19,37 @@ export function filterMistakes(
   today: Day,
 ): Mistake[] {
   const words = foldText(query).split(" ").filter(Boolean);
+  const folded = new Map<string, string>();
   return mistakes.filter(
     (mistake) =>
       (!subjectId || mistake.subjectId === subjectId) &&
       (!topicId || mistake.topicId === topicId) &&
       (!cause || mistake.cause === cause) &&
       (!state || stateOf(mistake, today) === state) &&
-      words.every((word) => searchText(mistake).includes(word)),
+      words.every((word) => searchText(mistake, folded).includes(word)),
   );
 }
 
 /** Folding thousands of notes on every keystroke would make typing lag. */
 const searchTexts = new WeakMap<Mistake, string>();
 
-function searchText(mistake: Mistake): string {
+/** `folded` holds the parts done so far: names and titles repeat, and most notes are empty. */
+function searchText(mistake: Mistake, folded: Map<string, string>): string {
   const known = searchTexts.get(mistake);
   if (known !== undefined) return known;
-  const text = foldText(
-    [
-      mistake.subjectId && findSubject(mistake.subjectId)?.name,
-      mistake.topicId && findTopic(mistake.topicId)?.name,
-      mistake.pageTitle,
-      mistake.pageNumber,
-      mistake.questionNumber,
-      mistake.questionText,
-      mistake.note,
-      mistake.mentorNote,
-    ].join(" "),
-  );
+  const { subjectId, topicId } = mistake;
+  const parts = [
+    (subjectId && findSubject(subjectId)?.name) ?? "",
+    (topicId && findTopic(topicId)?.name) ?? "",
+    mistake.pageTitle,
+    mistake.questionText,
+    mistake.note,
+    mistake.mentorNote,
+  ].map((part) => {
+    if (!folded.has(part)) folded.set(part, foldText(part));
+    return folded.get(part);
+  });
+  const text = [mistake.pageNumber, mistake.questionNumber, ...parts].join(" ");
   searchTexts.set(mistake, text);
   return text;
 }

@@ -23,33 +23,51 @@ export function scheduleOf(
   attempts: readonly Outcome[],
   examDate: Day | null,
 ): Schedule {
+  const reviews = reviewsOf(added, attempts);
+  const lastSeen = reviews.at(-1)?.day ?? added;
+  const sinceWrong = reviews.slice(
+    reviews.findLastIndex(({ correct }) => !correct) + 1,
+  );
+  if (sinceWrong.some(({ elapsed }) => elapsed >= MASTERY_DAYS))
+    return { lastSeen, due: null };
+
   let memory = afterMistake;
-  let lastSeen = added;
-  let wait = 1;
-  let mastered = false;
-  for (const { day, correct } of outcomesByDay(attempts)) {
-    const elapsed = daysBetween(lastSeen, day);
-    if (elapsed < 1) continue;
-    const rating = correct ? Rating.Good : Rating.Again;
-    memory = memoryModel.next_state(memory, elapsed, rating);
-    wait = memoryModel.next_interval(memory.stability, elapsed);
-    mastered = correct && (mastered || elapsed >= MASTERY_DAYS);
-    lastSeen = day;
+  for (const { elapsed, correct } of reviews) {
+    memory = memoryModel.next_state(
+      memory,
+      elapsed,
+      correct ? Rating.Good : Rating.Again,
+    );
   }
-  if (mastered) return { lastSeen, due: null };
-  const days = Math.min(wait, longestWait(lastSeen, examDate));
-  return { lastSeen, due: addDays(lastSeen, days) };
+  const wait = Math.min(
+    memoryModel.next_interval(memory.stability, 0),
+    longestWait(lastSeen, examDate),
+  );
+  return { lastSeen, due: addDays(lastSeen, wait) };
+}
+
+interface Review extends Outcome {
+  /** Days since the review before. */
+  elapsed: number;
 }
 
 /** A day is one review, and is right only if every try on it was. */
-function outcomesByDay(attempts: readonly Outcome[]): Outcome[] {
-  const days = new Map<Day, boolean>();
-  for (const { day, correct } of attempts) {
-    days.set(day, correct && (days.get(day) ?? true));
-  }
-  return [...days]
-    .map(([day, correct]) => ({ day, correct }))
+function reviewsOf(added: Day, attempts: readonly Outcome[]): Review[] {
+  const inOrder = attempts
+    .filter(({ day }) => day > added)
     .sort((a, b) => (a.day < b.day ? -1 : 1));
+  const reviews: Review[] = [];
+  for (const { day, correct } of inOrder) {
+    const last = reviews.at(-1);
+    if (last?.day === day) last.correct &&= correct;
+    else
+      reviews.push({
+        day,
+        correct,
+        elapsed: daysBetween(last?.day ?? added, day),
+      });
+  }
+  return reviews;
 }
 
 /** A question comes back by the eve of the exam. An exam that is over sets no limit. */

@@ -1,0 +1,26 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+
+export type Placement = { position: "absolute" } & Record<
+  "left" | "top" | "width" | "height",
+  `${number}%`
+>;
+
+export interface CropImageProps {
+  uri: string;
+  label: string;
+  style: Placement;
+}
+
+export function CropImage({ uri, label, style }: CropImageProps): ReactElement {
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      cachePolicy="none"
+      contentFit="fill"
+      accessibilityLabel={label}
+      style={style}
+    />
+  );
+}
