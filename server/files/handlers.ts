@@ -9,6 +9,7 @@ import {
   saveFile,
   type StoredFile,
 } from "@/server/files/store";
+import { sweepFiles } from "@/server/files/sweep";
 import { fileWorkers } from "@/server/files/workers";
 import { implement } from "@/server/http/implement";
 import { parseInput } from "@/server/http/router";
@@ -74,6 +75,7 @@ export function filesFeature(context: Context): Feature {
         sendInert(res, type, content);
       }),
     ],
-    stop: () => fileWorkers(context).stop(),
+    sweep: (now) => sweepFiles(context.db, now),
+    close: () => fileWorkers(context).stop(),
   };
 }

@@ -9,7 +9,7 @@ import type {
 import { createTurns } from "@/server/files/turns";
 import { fileError } from "@/shared/files/errors";
 
-const JOB_LIMIT_MS = 45_000;
+const JOB_LIMIT_MS = 60_000;
 const IDLE_MS = 10 * 60_000;
 
 export interface Workers {
@@ -22,6 +22,30 @@ export interface Workers {
   stop(): Promise<void>;
 }
 
+/** Aborting a job ends its thread, which is the only way to stop a PDF that never finishes drawing. */
+async function runLimited<Result>(pool: Piscina, job: object): Promise<Result> {
+  const watch = new AbortController();
+  const fail = (reason: Error): void => watch.abort(reason);
+  const timer = setTimeout(
+    () => fail(fileError("file_too_complex")),
+    JOB_LIMIT_MS,
+  );
+  // A thread that cannot start is the server's fault, and must not be blamed on the file.
+  pool.once("error", fail);
+  try {
+    const outcome: Outcome<Result> = await pool.run(job, {
+      signal: watch.signal,
+    });
+    if ("refusal" in outcome) throw fileError(outcome.refusal);
+    return outcome.result;
+  } catch (error) {
+    throw watch.signal.reason ?? error;
+  } finally {
+    clearTimeout(timer);
+    pool.off("error", fail);
+  }
+}
+
 /** Threads start on demand and end when idle, which gives their WebAssembly memory back. */
 export function createWorkers(threads: number): Workers {
   const pool = new Piscina({
@@ -32,7 +56,7 @@ export function createWorkers(threads: number): Workers {
     execArgv: [],
   });
   // A thread that fails between jobs is replaced; unheard, its error would end the process.
-  pool.on("error", () => {});
+  pool.setMaxListeners(threads + 1).on("error", () => {});
   const takeTurn = createTurns({
     running: threads,
     waitingPerAccount: 30,
@@ -41,17 +65,9 @@ export function createWorkers(threads: number): Workers {
 
   return {
     run: (userId, name, load) =>
-      takeTurn(userId, async () => {
-        const input = await load();
-        const signal = AbortSignal.timeout(JOB_LIMIT_MS);
-        const outcome: Outcome<JobResult<typeof name>> = await pool
-          .run({ name, input }, { signal })
-          .catch((error: unknown) => {
-            throw signal.aborted ? fileError("file_too_complex") : error;
-          });
-        if ("refusal" in outcome) throw fileError(outcome.refusal);
-        return outcome.result;
-      }),
+      takeTurn(userId, async () =>
+        runLimited(pool, { name, input: await load() }),
+      ),
     stop: () => pool.destroy(),
   };
 }

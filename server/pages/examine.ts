@@ -23,6 +23,8 @@ export interface Examined extends Omit<PageFindings, "straightened"> {
   straight?: Jpeg & { mesh: number[] };
 }
 
+const EDGE = 0.004;
+
 const rounded = (fraction: number): number => Number(fraction.toFixed(4));
 
 function boxOn({ width, height }: Picture, points: Point[]): Box {
@@ -49,7 +51,10 @@ async function examineView(
   view: Warped | undefined,
   words: PrintedWord[] = [],
 ): Promise<Examined> {
-  const print = findPrint(view?.picture ?? photo);
+  const print = findPrint(view?.picture ?? photo, (part) => {
+    const { box } = regionOf([part], photo, view);
+    return Math.min(box.x, box.y, 1 - right(box), 1 - bottom(box)) < EDGE;
+  });
   const read = readerOf(print, words);
   const page = await readLabels(print, read);
   const found = await findQuestions(page, read);

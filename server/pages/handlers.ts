@@ -21,6 +21,6 @@ export function pagesFeature(context: Context): Feature {
         { rate },
       ),
     ],
-    stop: () => pageWorkers(context).stop(),
+    close: () => pageWorkers(context).stop(),
   };
 }

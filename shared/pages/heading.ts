@@ -9,7 +9,7 @@ type Match = Pick<PageReading, "heading" | "topicId" | "subjectId">;
 const PAPER = /\b(tyt|ayt|ydt)\b/g;
 /** Words that books print around a topic's name, and roman numerals as OCR gives them. */
 const FILLER =
-  /^(ve|ile|test\w{0,4}|konu(su)?|kazanim|kavrama|tarama|unite|bolum|sinif|soru(lari)?|bankasi|[ta]yt|yd[ts]|yks|lgs|kpss|ales|dgs|[ivxl]{1,4}|\w)$/;
+  /^(ve|ile|test\w{0,4}|konu(su)?|kazanim|kavrama|tarama|unite|bolum|sinif|soru(lari)?|bankasi|[ta]yt|yd[ts]|ornek|yks|ygs|lgs|kpss|ales|dgs|[ivxl]{1,4}|\w)$/;
 
 function keywords(text: string): string[] {
   return (
@@ -76,6 +76,19 @@ function subjectsFor(headings: string[], examType: ExamType): Subject[] {
   );
 }
 
+/** Logos and mottoes stand in a header too, so a line counts only if it names a subject or a kind of test. */
+function titleAmong(headings: string[], subjects: Subject[]): string | null {
+  return (
+    headings.find((heading) =>
+      subjects.some((subject) => namesSubject(keywords(heading), subject)),
+    ) ??
+    headings.find((heading) =>
+      /\b(deneme|tekrar|test)/.test(foldText(heading)),
+    ) ??
+    null
+  );
+}
+
 /**
  * Looks for a page's topic in its headings. A whole line has to be the topic's name, and
  * of exactly one topic: an empty topic costs the student a tap, but a wrong one goes unnoticed.
@@ -108,7 +121,7 @@ export function matchHeadings(headings: string[], examType?: ExamType): Match {
     ? lines.flatMap(({ topics }) => topics.map(({ subjectId }) => subjectId))
     : subjects.map(({ id }) => id);
   return {
-    heading: (topic ?? lines[0])?.heading ?? headings[0] ?? null,
+    heading: (topic ?? lines[0])?.heading ?? titleAmong(headings, subjects),
     topicId: topic?.id ?? null,
     subjectId: topic?.subjectId ?? onlyOne(subjectIds) ?? null,
   };

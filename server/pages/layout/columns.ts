@@ -1,4 +1,12 @@
-import { between, bottom, middle, right, within } from "@/server/pages/edges";
+import {
+  between,
+  bottom,
+  middle,
+  right,
+  topDown,
+  within,
+} from "@/server/pages/edges";
+import { reachDown } from "@/server/pages/layout/extent";
 import type { Layout } from "@/server/pages/layout/labels";
 import { isLine } from "@/server/pages/layout/phrases";
 import { around, best } from "@/server/pages/numbers";
@@ -8,7 +16,12 @@ import type { Box } from "@/shared/geometry/box";
 const WIDEST_INDENT = 6;
 const NARROWEST_COLUMN = 12;
 
-const crosses = (box: Box, x: number): boolean => box.x < x && right(box) > x;
+/** A table's lines are shorter than this. */
+const SHORTEST_DIVIDER = 25;
+
+function crosses(box: Box, x: number, by: number): boolean {
+  return box.x < x - by && right(box) > x + by;
+}
 
 /** The part of the page in an area. Frames and bands that run past its sides belong to no question there. */
 function partOf(page: Layout, area: Box): Layout {
@@ -31,7 +44,7 @@ function partOf(page: Layout, area: Box): Layout {
 /** The upright line through a point, as far as it runs before a line of text crosses it. */
 function laneThrough({ area, phrases, em }: Layout, x: number, y: number): Box {
   const lines = phrases.filter(
-    (phrase) => isLine(phrase, em) && crosses(phrase, x),
+    (phrase) => isLine(phrase, em) && crosses(phrase, x, 0.6 * em),
   );
   const top = Math.max(
     area.y,
@@ -53,8 +66,8 @@ function laneBefore(page: Layout, start: Box): Box {
   );
   return best(lanes, (lane) => {
     const band = { ...area, y: lane.y, h: lane.h };
-    const cut = within(band, phrases).filter((phrase) =>
-      crosses(phrase, lane.x),
+    const cut = within(band, phrases).filter(
+      (phrase) => phrase.w > 0.8 * em && crosses(phrase, lane.x, 0),
     );
     const stolen = within(band, options).filter(
       (option) => option.x > lane.x && right(option) < start.x,
@@ -92,7 +105,7 @@ function openingsAlong(
 }
 
 /** Whether the lane has a column on each side, rather than the halves of a table or of a row of options. */
-function partsColumns(page: Layout, lane: Box, isRuled: boolean): boolean {
+function partsColumns(page: Layout, lane: Box, rule?: Box): boolean {
   const { area, em } = page;
   if (Math.min(lane.x - area.x, right(area) - lane.x) < WIDEST_INDENT * em)
     return false;
@@ -105,12 +118,17 @@ function partsColumns(page: Layout, lane: Box, isRuled: boolean): boolean {
     return false;
 
   const openings = openingsAlong(page, lane);
-  if (
-    isRuled &&
-    openings.length >= 3 &&
-    (left.options.length > 1 || lane.h > 40 * em)
-  )
-    return true;
+  if (rule && openings.length >= 3) {
+    const isNumbered = [left.numerals, along(lane, page.numerals, em)].every(
+      (side) => side.some(({ certainty }) => certainty === 1),
+    );
+    if (
+      rule.h > SHORTEST_DIVIDER * em &&
+      (isNumbered || lane.h > 1.5 * SHORTEST_DIVIDER * em) &&
+      left.phrases.some(({ w }) => w > NARROWEST_COLUMN * em)
+    )
+      return true;
+  }
   return along(lane, page.options, em).some((option) => {
     const above = openings.filter(
       ({ x, y }) => y < option.y && x < option.x + em / 2,
@@ -119,7 +137,7 @@ function partsColumns(page: Layout, lane: Box, isRuled: boolean): boolean {
   });
 }
 
-/** Leaves out the end of a full-width question above the columns, and the start of one below. */
+/** Leaves out the end of full-width text above the columns, and the start of a full-width question below. */
 function trimLane(page: Layout, lane: Box): Box {
   const { area, em } = page;
   const { options, numerals } = partOf(page, { ...area, y: lane.y, h: lane.h });
@@ -145,12 +163,14 @@ function trimLane(page: Layout, lane: Box): Box {
     ({ y }) => y > (options.at(-1)?.y ?? Infinity),
   );
   const goesOn = page.options.some(({ y }) => y > bottom(lane));
-  return between(
-    lane.x,
-    endsAbove.length ? top : lane.y,
-    lane.x,
-    unanswered && goesOn ? unanswered.y - em / 2 : bottom(lane),
+  const paragraphEnd = reachDown(
+    page.phrases.toSorted(topDown),
+    lane.y,
+    Math.min(lane.y + 5 * em, numbers[0]?.y ?? Infinity),
+    0.8 * em,
   );
+  const end = goesOn ? (unanswered?.y ?? bottom(lane)) - em / 2 : bottom(lane);
+  return between(lane.x, endsAbove.length ? top : paragraphEnd, lane.x, end);
 }
 
 /** Cuts a page into columns and full-width bands, in reading order. */
@@ -173,7 +193,7 @@ export function columnsOf(page: Layout, depth = 5): Layout[] {
     )
     .map((start) => laneBefore(page, start));
   const gutters = [...ruled, ...open].filter((lane) =>
-    partsColumns(page, lane, ruled.includes(lane)),
+    partsColumns(page, lane, page.rules[ruled.indexOf(lane)]),
   );
   const longest = best(
     gutters,

@@ -1,41 +1,15 @@
-import { bottom, middle, right, topDown } from "@/server/pages/edges";
+import { bottom, hull, middle, right, topDown } from "@/server/pages/edges";
 import type { Layout } from "@/server/pages/layout/labels";
-import { isLine, type Phrase } from "@/server/pages/layout/phrases";
-import { type Outline, textMargin } from "@/server/pages/layout/starts";
+import { isLine } from "@/server/pages/layout/phrases";
+import type { Outline } from "@/server/pages/layout/starts";
 import type { Box } from "@/shared/geometry/box";
+import { intoRows } from "@/shared/pages/rows";
 
-/** In ems: a smaller drawing may be a ring, a tick or a handwritten digit. */
-const SMALLEST_FIGURE = 3.3;
 /** In ems: the blank between two lines of a paragraph, and the widest blank inside a question. */
 const LINE_GAP = 0.6;
 const WIDEST_GAP = 2.6;
 /** In ems: how far above its number a question's figure may stand. */
 const FIGURE_GAP = 1.6;
-
-/** Handwriting is larger or fainter than print. */
-export function isPrinted({ marks }: Phrase, { em, ink }: Layout): boolean {
-  const letters = marks.filter(({ h }) => h > 0.4 * em);
-  const isLarge = letters.length > 0 && letters.every(({ h }) => h > 1.12 * em);
-  return !isLarge && marks.some(({ peak }) => peak > 0.62 * ink.strength);
-}
-
-/** The printed things in a column, top to bottom. */
-export function contentOf(column: Layout): Box[] {
-  const { em, phrases, drawings, patches, badges, options, grey } = column;
-  const margin = textMargin(column);
-  const isFigure = ({ x, w, h }: Box): boolean =>
-    Math.max(w, h) > SMALLEST_FIGURE * em &&
-    h < Math.min(12 * w, 0.7 * grey.height) &&
-    x > margin - 3 * em;
-  return [
-    ...phrases.filter((phrase) => isPrinted(phrase, column)),
-    ...[...drawings, ...patches].filter(isFigure),
-    ...badges,
-    ...options,
-  ]
-    .filter(({ x }) => x > margin - 5 * em)
-    .sort(topDown);
-}
 
 /** Follows the content down from a height, for as long as no blank is wider than `gap`. */
 export function reachDown(
@@ -93,8 +67,21 @@ export function topOf(
   );
   const top = reachUp(own, numeral.y, limit, 0);
   const raised = reachUp(own, top, limit, FIGURE_GAP * em);
-  // What hangs together with a passage, the header or the question before is not this one's.
-  return reachUp(content, raised, 0, FIGURE_GAP * em) === raised ? raised : top;
+  // What hangs together with text that starts further left is the header's, not this question's.
+  return reachUp(content, raised, floor, FIGURE_GAP * em) === raised
+    ? raised
+    : top;
+}
+
+/** How tall each row of options is at least, going by those before the last. */
+function optionHeight(content: Box[], rows: Box[]): number {
+  const heights = rows
+    .slice(1)
+    .map(
+      (next, at) =>
+        reachDown(content, rows[at]!.y, next.y, Infinity) - rows[at]!.y,
+    );
+  return heights.length > 1 ? Math.min(...heights) : 0;
 }
 
 /** Where a question ends: under its last option, with that option's second line, fraction or figure. */
@@ -107,7 +94,17 @@ export function endOf(
   if (!choices)
     return reachDown(content, bottom(numeral!), limit, WIDEST_GAP * em);
   const below = content.filter((box) => box.y > choices.y - 3 * em);
-  let end = reachDown(below, bottom(choices), limit, LINE_GAP * em);
+  const rows = intoRows(choices.options).map(hull);
+  const expected = Math.min(
+    limit,
+    rows.at(-1)!.y + optionHeight(below, rows) + em / 3,
+  );
+  let end = reachDown(
+    below,
+    reachDown(below, bottom(choices), expected, WIDEST_GAP * em),
+    limit,
+    LINE_GAP * em,
+  );
   // Options whose letters are ringed or blurred follow those that could be read.
   const missing =
     lastLetter - Math.max(...choices.options.map(({ letter }) => letter ?? 2));

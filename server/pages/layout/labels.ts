@@ -26,8 +26,7 @@ export interface Layout extends Print {
   area: Box;
   /** 4 where options run to E, else 3. */
   lastLetter: number;
-  /** Long lines and bands, such as the one under a header. */
-  banners: Box[];
+
   numerals: Numeral[];
   options: Option[];
 }
@@ -126,8 +125,5 @@ export async function readLabels(print: Print, read: Reader): Promise<Layout> {
     )
       ? 4
       : 3,
-    banners: [...print.drawings, ...print.patches].filter(
-      ({ w, h }) => w > 20 * em && h < 6 * em,
-    ),
   };
 }

@@ -6,7 +6,7 @@ import {
   sharedHeight,
   within,
 } from "@/server/pages/edges";
-import { isPrinted } from "@/server/pages/layout/extent";
+import { isPrinted } from "@/server/pages/layout/content";
 import type { Layout } from "@/server/pages/layout/labels";
 import { chainMarks, type Phrase } from "@/server/pages/layout/phrases";
 import { best } from "@/server/pages/numbers";
@@ -24,6 +24,11 @@ interface Headline extends Phrase {
 const HEADER_HEIGHT = 16;
 const MOST_HEADLINES = 8;
 const LEGIBLE = 60;
+
+/** A word or more, but not a sentence of the instructions. */
+function isTitle(text: string): boolean {
+  return /\p{L}{3}/u.test(text) && !/\p{Ll}\.$/u.test(text);
+}
 
 function headlinesOf(marks: Mark[], ink: Plane, em: number): Headline[] {
   const letters = marks.filter(({ w, h }) => h < 5 * em && w < 12 * h);
@@ -83,9 +88,7 @@ export async function readHeadings(
     lines.map((line) => read.phrase(line, 50, line.ink)),
   );
   return texts
-    .filter(
-      ({ text, confidence }) => confidence >= LEGIBLE && /\p{L}{3}/u.test(text),
-    )
+    .filter(({ text, confidence }) => confidence >= LEGIBLE && isTitle(text))
     .map(({ text }) => text.slice(0, 120));
 }
 
@@ -113,7 +116,7 @@ export function findPageNumber(page: Layout, body: Box): number | null {
     return (
       isBare &&
       numeral.isClear &&
-      (offCentre < 0.12 || offCentre > 0.42) &&
+      (offCentre < 0.18 || offCentre > 0.42) &&
       printed.every(({ y }) => y < bottom(numeral) + em)
     );
   });

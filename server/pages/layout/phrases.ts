@@ -1,4 +1,10 @@
-import { hull, right, sharedHeight } from "@/server/pages/edges";
+import {
+  bottom,
+  centre,
+  hull,
+  right,
+  sharedHeight,
+} from "@/server/pages/edges";
 import { median, quantile } from "@/server/pages/numbers";
 import type { Mark } from "@/server/pages/pixels/marks";
 import type { Box } from "@/shared/geometry/box";
@@ -110,4 +116,24 @@ export function stretchesOf(phrase: Phrase, length: number): Phrase[] {
     );
   }
   return Object.values(pieces).map((marks) => ({ ...hull(marks), marks }));
+}
+
+/** Publishers print their name sideways in a gap of the rule between the columns. Its letters are no part of the lines beside it. */
+export function clearOfRules(
+  phrase: Phrase,
+  rules: Box[],
+  em: number,
+): Phrase[] {
+  const resumes = (rule: Box): boolean =>
+    rules.some(({ x, y }) => Math.abs(x - rule.x) < em / 2 && y > phrase.y);
+  const grazed = rules.filter(
+    (rule) =>
+      bottom(rule) < phrase.y &&
+      resumes(rule) &&
+      Math.min(rule.x - phrase.x, right(phrase) - rule.x) < 0.6 * em,
+  );
+  const marks = phrase.marks.filter((mark) =>
+    grazed.every(({ x }) => Math.abs(centre(mark) - x) > 0.3 * em),
+  );
+  return marks.length ? [{ ...hull(marks), marks }] : [];
 }

@@ -1,6 +1,10 @@
-import { bottom, right, within } from "@/server/pages/edges";
-import { findLettering, type Lettering } from "@/server/pages/layout/phrases";
-import { liftRules } from "@/server/pages/layout/rules";
+import { within } from "@/server/pages/edges";
+import {
+  clearOfRules,
+  findLettering,
+  type Lettering,
+} from "@/server/pages/layout/phrases";
+import { liftRules, longEdgesOf } from "@/server/pages/layout/rules";
 import { type Ink, inkOf, paintOf } from "@/server/pages/pixels/ink";
 import { findMarks, type Mark } from "@/server/pages/pixels/marks";
 import { greyOf, type Picture, type Plane } from "@/server/pages/pixels/plane";
@@ -17,7 +21,12 @@ export interface Print extends Lettering {
   patches: Mark[];
   /** Patches the size of a number printed in white. */
   badges: Mark[];
+  /** Long upright lines. */
   rules: Box[];
+  /** The lower edges of long level lines and bands, such as a header's. */
+  banners: Box[];
+  /** Whether a box reaches the edge of the photo. */
+  isCutOff(box: Box): boolean;
 }
 
 const TINTED = 45;
@@ -33,7 +42,10 @@ function isBadge({ w, h, pixels }: Mark, em: number): boolean {
   );
 }
 
-export function findPrint(picture: Picture): Print {
+export function findPrint(
+  picture: Picture,
+  isCutOff: Print["isCutOff"],
+): Print {
   const grey = greyOf(picture);
   const ink = inkOf(grey);
   const rules = liftRules(ink);
@@ -54,17 +66,30 @@ export function findPrint(picture: Picture): Print {
     ...onBadges,
     ...phrases.flatMap((phrase) => phrase.marks),
   ]);
-  const isOnPage = (box: Box): boolean =>
-    Math.max(box.w, box.h) > em &&
-    box.x > 1 &&
-    box.y > 1 &&
-    right(box) < grey.width - 1 &&
-    bottom(box) < grey.height - 1;
-  const drawings = marks.filter((mark) => !placed.has(mark) && isOnPage(mark));
+
+  const drawings = marks.filter(
+    (mark) => !placed.has(mark) && Math.max(mark.w, mark.h) > em,
+  );
   const patches = findMarks(paint, TINTED).filter(
     (patch) =>
       patch.h > 1.45 * em &&
       (patch.w > 5 * em || within(patch, badges).length === 0),
   );
-  return { em, phrases, grey, ink, marks, drawings, patches, badges, rules };
+  const banners = [...drawings, ...patches].flatMap((mark) =>
+    longEdgesOf(mark, grey.width, 20 * em),
+  );
+
+  return {
+    em,
+    phrases: phrases.flatMap((phrase) => clearOfRules(phrase, rules, em)),
+    grey,
+    ink,
+    marks,
+    drawings,
+    patches,
+    badges,
+    rules,
+    banners,
+    isCutOff,
+  };
 }

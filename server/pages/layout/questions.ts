@@ -1,12 +1,8 @@
 import { bottom, hull, right } from "@/server/pages/edges";
 import { choicesIn } from "@/server/pages/layout/choices";
 import { columnsOf } from "@/server/pages/layout/columns";
-import {
-  contentOf,
-  endOf,
-  partsBetween,
-  topOf,
-} from "@/server/pages/layout/extent";
+import { contentOf } from "@/server/pages/layout/content";
+import { endOf, partsBetween, topOf } from "@/server/pages/layout/extent";
 import type { Layout } from "@/server/pages/layout/labels";
 import type { ReadNumber } from "@/server/pages/layout/numbering";
 import { findPassage, type Passage } from "@/server/pages/layout/passages";
@@ -72,7 +68,19 @@ export async function findQuestions(
     for (const [at, outline] of outlines.entries()) {
       const { numeral, choices } = outline;
       const next = outlines[at + 1];
-      const top = topOf(column, content, outline, floor);
+      const above = await findPassage(
+        column,
+        content,
+        floor,
+        numeral?.y ?? topOf(column, content, outline, floor),
+        read,
+      );
+      const top = topOf(
+        column,
+        content,
+        outline,
+        above ? bottom(hull(above.parts)) : floor,
+      );
       const end = endOf(
         column,
         content,
@@ -84,8 +92,7 @@ export async function findQuestions(
         ...(numeral ? [numeral] : choices!.options),
         ...partsBetween(column, content, left, top, end),
       ];
-      passage =
-        (await findPassage(column, content, floor, top, read)) ?? passage;
+      passage = above ?? passage;
       items.push({
         parts,
         number: numeral ?? { value: null, isClear: false },

@@ -49,3 +49,17 @@ export function liftRules(ink: Ink): Box[] {
     h: CELL * h,
   }));
 }
+
+/** The lower edge of each part of a mark that is at least `length` wide. A header's band is often one mark with the page's frame. */
+export function longEdgesOf(
+  { x, y, w, h, pixels }: Mark,
+  width: number,
+  length: number,
+): Box[] {
+  if (w < length) return [];
+  const filled = new Int32Array(h + 1);
+  for (const at of pixels) filled[Math.floor(at / width) - y]!++;
+  return [...filled.keys()]
+    .filter((row) => filled[row]! >= length && filled[row + 1]! < length)
+    .map((row) => ({ x, y: y + row, w, h: 1 }));
+}

@@ -38,9 +38,9 @@ function unreadNumerals(
   margin: number,
   read: Numeral[],
 ): Numeral[] {
-  const { em, badges, drawings, phrases, options } = column;
-  const small = drawings.filter(
-    ({ w, h }) => Math.max(w, h) < 4.5 * em && Math.min(w, h) > em,
+  const { em, badges, drawings, patches, phrases, options } = column;
+  const small = [...drawings, ...patches].filter(
+    ({ w, h }) => w < 4.5 * em && h < 9 * em && Math.min(w, h) > em,
   );
   const known: Box[] = [...read, ...options];
   return [
@@ -57,8 +57,9 @@ function unreadNumerals(
     .filter((box) => !known.some((other) => overlapArea(box, other) > 0))
     .map((box) => ({
       ...hull([box]),
+      h: Math.min(box.h, 2 * em),
       value: null,
-      certainty: 0,
+      certainty: badges.some((badge) => badge === box) ? 0.4 : 0,
       isClear: false,
     }));
 }
@@ -107,6 +108,12 @@ export async function outlinesIn(
   });
 
   function likelihood({ x, value, certainty }: Numeral, at: number): number {
+    const isInLine = gaps.some(
+      (gap, other) =>
+        other !== at &&
+        gap.choices &&
+        gap.candidates.some((numeral) => Math.abs(numeral.x - x) < 0.2 * em),
+    );
     const hangs = x < margin - 0.6 * em;
     const neighbours = [-1, 1].filter(
       (step) =>
@@ -115,13 +122,29 @@ export async function outlinesIn(
           (other) => other.value === value + step,
         ),
     );
-    return 2 * certainty + 2 * Number(hangs) + neighbours.length;
+    return (
+      2 * certainty +
+      2.1 * Number(hangs) +
+      neighbours.length +
+      0.3 * Number(isInLine)
+    );
   }
 
   return gaps.flatMap(({ choices, candidates }, at): Outline[] => {
+    const isLogo = ({ x, y, value }: Numeral): boolean =>
+      value === null &&
+      column.banners.some(
+        (banner) =>
+          banner.x < x &&
+          right(banner) > x &&
+          banner.y > y &&
+          banner.y < (choices?.y ?? 0),
+      );
     const plausible = candidates.filter(
       (numeral) =>
-        likelihood(numeral, at) >= 1.5 && (choices || numeral.certainty === 1),
+        likelihood(numeral, at) >= 1.5 &&
+        !isLogo(numeral) &&
+        (choices || numeral.certainty === 1),
     );
     const likeliest = best(
       plausible,

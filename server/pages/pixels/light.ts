@@ -11,7 +11,7 @@ import {
 /** A prime, so that the sampled pixels do not line up in columns. */
 const SAMPLE_STEP = 211;
 /** Paper is a little darker than its brightest grain, and should still come out white. */
-const WHITE = 255 * 1.07;
+const WHITE = 255 * 1.06;
 /** Anything darker than this share of the best-lit paper is a picture or the table, not a shadow. */
 const DEEPEST_SHADOW = 0.3;
 
@@ -42,12 +42,17 @@ function brightnessOf({ rgb, width, height }: Picture): Plane {
 /** How bright bare paper would be at each pixel. */
 function lightOn(brightness: Plane): Plane {
   const { width, height } = brightness;
-  const cell = Math.ceil(Math.max(width, height) / 280);
-  return stretch(
-    withoutThinDark(brightestByCell(brightness, cell), 12),
-    width,
-    height,
+  const cells = brightestByCell(
+    brightness,
+    Math.ceil(Math.max(width, height) / 280),
   );
+  const broad = withoutThinDark(cells, 12);
+  const close = withoutThinDark(cells, 4);
+  // The close estimate follows a shadow's edge, but left alone it would wipe out a figure's grey shading.
+  const data = close.data.map((level, at) =>
+    Math.max(level, 0.9 * broad.data[at]!),
+  );
+  return stretch({ ...close, data }, width, height);
 }
 
 /** Divides out shadows and the lamp's colour, so that paper is white everywhere. */
