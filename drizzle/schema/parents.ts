@@ -1,5 +1,12 @@
 import { sql } from "drizzle-orm";
-import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { instant } from "@/drizzle/columns";
 import { owner, users } from "@/drizzle/schema/auth";
 import type { ParentLink } from "@/shared/parents/routes";
@@ -7,8 +14,8 @@ import type { ParentLink } from "@/shared/parents/routes";
 export const parentLinks = pgTable(
   "parent_links",
   {
-    id: uuid("id").primaryKey(),
     studentId: owner("student_id"),
+    id: text("id").notNull(),
     parentId: uuid("parent_id").references(() => users.id, {
       onDelete: "cascade",
     }),
@@ -17,7 +24,7 @@ export const parentLinks = pgTable(
     status: text("status").$type<ParentLink["status"]>().notNull(),
   },
   (table) => [
-    index().on(table.studentId),
+    primaryKey({ columns: [table.studentId, table.id] }),
     index().on(table.parentId),
     uniqueIndex()
       .on(table.code)

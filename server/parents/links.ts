@@ -16,6 +16,12 @@ import type { ParentLink } from "@/shared/parents/routes";
 export const isActive = eq(parentLinks.status, "active");
 export const isPending = eq(parentLinks.status, "pending");
 
+const inviteRate = { name: "invite", max: 30, minutes: 60 };
+
+function isLink(studentId: string, id: string): SQL | undefined {
+  return and(eq(parentLinks.studentId, studentId), eq(parentLinks.id, id));
+}
+
 async function selectLinks(
   db: Database,
   filter: SQL | undefined,
@@ -53,40 +59,44 @@ export async function findLink(
   studentId: string,
   id: string,
 ): Promise<ParentLink> {
-  const [link] = await selectLinks(
-    db,
-    and(eq(parentLinks.id, id), eq(parentLinks.studentId, studentId)),
-  );
+  const [link] = await selectLinks(db, isLink(studentId, id));
   if (!link) throw new AppError(404, "not_found", "There is no such link.");
   return link;
 }
 
+function drawCode(): string {
+  return Array.from(
+    { length: CODE_LENGTH },
+    () => CODE_LETTERS[randomInt(CODE_LETTERS.length)],
+  ).join("");
+}
+
 /** An id that is already in use changes nothing, so a repeat is harmless and no link is revived. */
-export async function invite(
+export function invite(
   db: Database,
   studentId: string,
   id: string,
   now: Date,
 ): Promise<void> {
-  await spend(
-    db,
-    { name: "invite", max: 30, minutes: 60 },
-    { userId: studentId },
-    now,
-  );
   const expiresAt = dayjs(now).add(CODE_HOURS, "hour").toDate();
-  // Goes round again only if the code drawn is another student's open one.
-  while ((await db.$count(parentLinks, eq(parentLinks.id, id))) === 0) {
-    const code = Array.from(
-      { length: CODE_LENGTH },
-      () => CODE_LETTERS[randomInt(CODE_LETTERS.length)],
-    ).join("");
-    await db
-      .insert(parentLinks)
-      .values({ id, studentId, code, expiresAt, status: "pending" })
-      .onConflictDoNothing();
-    await revoke(db, studentId, and(isPending, ne(parentLinks.id, id)));
-  }
+  return db.transaction(async (tx) => {
+    // The counter's row stays locked, so two new codes cannot each revoke the other.
+    await spend(tx, inviteRate, { userId: studentId }, now);
+    // Goes round again only if the code drawn is another student's open one.
+    while ((await tx.$count(parentLinks, isLink(studentId, id))) === 0) {
+      await revoke(tx, studentId, isPending);
+      await tx
+        .insert(parentLinks)
+        .values({
+          id,
+          studentId,
+          code: drawCode(),
+          expiresAt,
+          status: "pending",
+        })
+        .onConflictDoNothing();
+    }
+  });
 }
 
 export async function revoke(

@@ -1,4 +1,4 @@
-import { and, eq, gt, ne } from "drizzle-orm";
+import { and, eq, gt, ne, or } from "drizzle-orm";
 import { parentLinks } from "@/drizzle/schema/parents";
 import type { Database } from "@/server/database/database";
 import {
@@ -7,7 +7,7 @@ import {
   type NamedRate,
   type Spender,
 } from "@/server/limits/rate";
-import { isPending, revoke } from "@/server/parents/links";
+import { isActive, isPending, revoke } from "@/server/parents/links";
 import { AppError } from "@/shared/api/error";
 
 interface Attempt {
@@ -34,6 +34,7 @@ export async function redeemCode(
   const limits = guessLimits(attempt);
   for (const [rate, spender] of limits) await spend(db, rate, spender, now);
 
+  const isRepeat = and(isActive, eq(parentLinks.parentId, parentId));
   await db.transaction(async (tx) => {
     // One statement takes the code, so of two racing parents only one gets it.
     const [link] = await tx
@@ -42,7 +43,7 @@ export async function redeemCode(
       .where(
         and(
           eq(parentLinks.code, code),
-          isPending,
+          or(isPending, isRepeat),
           gt(parentLinks.expiresAt, now),
         ),
       )

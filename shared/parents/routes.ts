@@ -2,9 +2,10 @@ import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { inviteCodeSchema } from "@/shared/parents/invite-code";
 import { reportSchema } from "@/shared/parents/report";
+import { recordIdSchema } from "@/shared/sync/envelope";
 
 export const parentLinkSchema = z.object({
-  id: z.uuid(),
+  id: recordIdSchema,
   studentId: z.uuid(),
   parentId: z.uuid().nullable(),
   parentEmail: z.string().nullable(),
@@ -15,13 +16,13 @@ export const parentLinkSchema = z.object({
 export type ParentLink = z.infer<typeof parentLinkSchema>;
 
 export const followedStudentSchema = reportSchema.extend({
-  linkId: z.uuid(),
+  linkId: recordIdSchema,
   email: z.string(),
   syncedAt: z.iso.datetime().nullable(),
 });
 export type FollowedStudent = z.infer<typeof followedStudentSchema>;
 
-const params = z.object({ id: z.uuid() });
+const params = z.object({ id: recordIdSchema });
 
 export const parentRoutes = {
   links: {
