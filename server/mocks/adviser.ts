@@ -49,10 +49,13 @@ export function createAdviser(context: Context): Adviser {
         job.signal,
       )
       .then(
-        (advice) => (advice.trim() ? { advice } : { failure: "mentor_failed" }),
-        (error: unknown) => ({
-          failure: error instanceof AppError ? error.code : "mentor_failed",
-        }),
+        (advice) => ({ advice }),
+        (err: unknown) => {
+          log.warn({ err }, "advice failed");
+          return {
+            failure: err instanceof AppError ? err.code : "mentor_failed",
+          };
+        },
       );
     clearTimeout(timer);
     await finishAttempt(db, attempt, outcome).catch((err: unknown) =>

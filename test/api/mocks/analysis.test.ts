@@ -78,6 +78,7 @@ test("advice that is cut short fails, and a retry finishes it", async () => {
     analysisStatus: "failed",
     analysisText: null,
   });
+  expect(server.logs.join()).toMatch(/answer_cut.*advice failed/);
   await student.call(mockRoutes.analyse, input);
   await eventually().toMatchObject({ analysisStatus: "done" });
 });
