@@ -1,7 +1,8 @@
+import { z } from "zod";
 import { AppError } from "@/shared/api/error";
 import { type Envelope, syncLimits } from "@/shared/sync/envelope";
 import { fileIdsIn } from "@/shared/sync/file-ids";
-import { checkFields } from "@/shared/sync/kinds";
+import { checkFields, isKind, kinds } from "@/shared/sync/kinds";
 import type { Outcome } from "@/shared/sync/routes";
 import { isFromTheFuture, sameVersion, wins } from "@/shared/sync/version";
 
@@ -35,6 +36,14 @@ export function toEnvelope({
   return { kind, id, updatedAt, writeId, fields: fields && JSON.parse(fields) };
 }
 
+function isMalformed({ kind, fields }: Envelope): boolean {
+  return fields !== null && isKind(kind) && !z.validate(kinds[kind], fields);
+}
+
+function refused(code: string): Verdict {
+  return { outcome: { status: "refused", code } };
+}
+
 /** Decides what becomes of one pushed record. */
 export function judge(
   pushed: Envelope,
@@ -60,17 +69,19 @@ export function judge(
     return { outcome: { status: "ahead", current: version } };
   }
 
+  // Only the code is sent, and wording each fault of a large record would take seconds.
+  if (isMalformed(pushed)) return refused("invalid_input");
   let fields;
   try {
     fields = pushed.fields && checkFields(pushed.kind, pushed.fields);
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    return { outcome: { status: "refused", code: error.code } };
+    return refused(error.code);
   }
   const row = { ...pushed, fields: fields && JSON.stringify(fields) };
   const growth = sizeOf(row) - sizeOf(current);
   if (growth > 0 && storedBytes + growth > syncLimits.accountBytes) {
-    return { outcome: { status: "refused", code: "storage_full" } };
+    return refused("storage_full");
   }
   return {
     outcome: { status: "saved" },

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { longList } from "@/shared/api/long-list";
 import type { Route } from "@/shared/api/route";
 
 export const MAX_INK_STROKES = 1000;
@@ -29,7 +30,7 @@ export const inkRoutes = {
     path: "/ink/recognize",
     summary: "Read handwriting; null for drawings, formulas and unsure ink",
     access: "student",
-    body: z.object({ strokes: inkSchema }),
+    body: z.object({ strokes: longList(inkSchema) }),
     reply: z.object({ text: z.string().nullable() }),
   },
 } satisfies Record<string, Route>;

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { longList } from "@/shared/api/long-list";
 import {
   InkWriter,
   type SavedBatch,
@@ -22,18 +23,15 @@ import {
   TYPED_FONT_SIZE,
 } from "@/shared/notebook/text-layout";
 
+const strokeSchema = z
+  .array(z.tuple([coordinateSchema, coordinateSchema]))
+  .min(1)
+  .max(MAX_STROKE_POINTS);
+
 /** A page as one document, for callers of the API. The app itself syncs the small records. */
 export const wholePageSchema = z.object({
   title: notebookPageSchema.shape.title.default(""),
-  strokes: z
-    .array(
-      z
-        .array(z.tuple([coordinateSchema, coordinateSchema]))
-        .min(1)
-        .max(MAX_STROKE_POINTS),
-    )
-    .max(50_000)
-    .default([]),
+  strokes: longList(z.array(strokeSchema).max(50_000)).default([]),
   textBoxes: z
     .array(
       textBoxSchema.extend({
@@ -127,9 +125,31 @@ function inkWrites({
     .map(({ id, ...fields }) => ({ kind: "inkBatch", id, fields }));
 }
 
+function contentOf({ text, font, fontSize, x, y }: TextBox): string {
+  return JSON.stringify([text, font, fontSize, x, y]);
+}
+
+/** An unchanged box keeps its id, so that a device's later edit does not add a second one. */
+function textWrites({ pageId, current, given, key }: Replacement): PageWrite[] {
+  const had = new Set(current.textBoxes.map(contentOf));
+  const wanted = new Set(given.textBoxes.map(contentOf));
+  return [
+    ...current.textBoxes
+      .filter((box) => !wanted.has(contentOf(box)))
+      .map<PageWrite>(({ id }) => ({ kind: "textBox", id, fields: null })),
+    ...given.textBoxes
+      .filter((box) => !had.has(contentOf(box)))
+      .map<PageWrite>((fields, index) => ({
+        kind: "textBox",
+        id: idOnPage(pageId, `${key}-${index}`),
+        fields,
+      })),
+  ];
+}
+
 /** The writes that make the page equal to the given one. */
 export function splitPage(replacement: Replacement): PageWrite[] {
-  const { pageId, current, given, now, key } = replacement;
+  const { pageId, current, given, now } = replacement;
   const page = current.page ?? newPage(new Date(now));
   return [
     {
@@ -138,15 +158,6 @@ export function splitPage(replacement: Replacement): PageWrite[] {
       fields: { ...page, title: given.title },
     },
     ...inkWrites(replacement),
-    ...current.textBoxes.map<PageWrite>(({ id }) => ({
-      kind: "textBox",
-      id,
-      fields: null,
-    })),
-    ...given.textBoxes.map<PageWrite>((fields, index) => ({
-      kind: "textBox",
-      id: idOnPage(pageId, `${key}-${index}`),
-      fields,
-    })),
+    ...textWrites(replacement),
   ];
 }

@@ -14,6 +14,7 @@ import {
 } from "@/shared/sync/kinds";
 import type { Identity, RecordRoutes } from "@/shared/sync/record-routes";
 import { PROFILE_ID } from "@/shared/study/records";
+import { isFromTheFuture } from "@/shared/sync/version";
 
 export interface Target {
   db: Database;
@@ -86,12 +87,13 @@ export function documentHandlers<K extends Kind, Given, Shown>(
     const storedAt = (write: Pick<Write, "kind" | "id">): number =>
       current.get(nameOf(write))?.updatedAt ?? 0;
     const madeAt = updatedAt ? Date.parse(updatedAt) : Infinity;
+    const datedAt = isFromTheFuture(madeAt, now) ? now : madeAt;
 
     const envelopes = writes.map((write) => ({
       kind: write.kind,
       id: checkId(write.id),
       fields: write.fields && checkFields(write.kind, write.fields),
-      updatedAt: Math.max(Math.min(madeAt, now), storedAt(write) + 1),
+      updatedAt: Math.max(datedAt, storedAt(write) + 1),
       writeId: randomUUID(),
     }));
     // An equal date is a record that was read, changed and sent back.

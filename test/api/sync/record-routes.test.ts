@@ -201,6 +201,34 @@ test("the last write wins by updatedAt, and a date years ahead freezes nothing",
   });
 });
 
+test("writes from a clock that is a little ahead keep their order", async () => {
+  const { put } = await student();
+  const now = Date.now();
+  const write = (note: string, aheadMs: number) =>
+    put("mistakeItem", "m", {
+      note,
+      updatedAt: new Date(now + aheadMs).toISOString(),
+    });
+  await write("second", 50_000);
+  expect(await write("first", 49_000)).toMatchObject({ note: "second" });
+});
+
+test("a text box edited offline is still one box after its page was put again", async () => {
+  const { get, put, phone } = await student();
+  const page = await put("notebookPage", "p", {
+    textBoxes: [{ text: "açı", x: 5, y: 6 }],
+  });
+  await phone.sync.run();
+  const [box] = await phone.store.list("textBox", "p");
+  await put("notebookPage", "p", { ...page, title: "Açılar" });
+  await phone.store.put("textBox", box!.id, { ...box!, text: "dik açı" });
+  await phone.sync.run();
+  expect(await get("notebookPage", "p")).toMatchObject({
+    title: "Açılar",
+    textBoxes: [{ text: "dik açı" }],
+  });
+});
+
 test("a PUT from before a deletion does not bring the record back", async () => {
   const { put, phone } = await student();
   await phone.store.remove("mistakeItem", "m");
