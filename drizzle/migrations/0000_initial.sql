@@ -107,12 +107,13 @@ CREATE TABLE "analyses" (
 );
 --> statement-breakpoint
 CREATE TABLE "parent_links" (
-	"id" uuid PRIMARY KEY NOT NULL,
 	"student_id" uuid NOT NULL,
+	"id" text NOT NULL,
 	"parent_id" uuid,
 	"code" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
-	"status" text NOT NULL
+	"status" text NOT NULL,
+	CONSTRAINT "parent_links_student_id_id_pk" PRIMARY KEY("student_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "record_heads" (
@@ -157,7 +158,6 @@ CREATE INDEX "files_checked_at_index" ON "files" USING btree ("checked_at");--> 
 CREATE INDEX "rate_counters_user_id_index" ON "rate_counters" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "answer_reports_created_at_index" ON "answer_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "chat_turns_user_id_thread_id_position_index" ON "chat_turns" USING btree ("user_id","thread_id","position");--> statement-breakpoint
-CREATE INDEX "parent_links_student_id_index" ON "parent_links" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "parent_links_parent_id_index" ON "parent_links" USING btree ("parent_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "parent_links_code_index" ON "parent_links" USING btree ("code") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");
