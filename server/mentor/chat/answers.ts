@@ -53,7 +53,7 @@ export class Answers {
     let progress: Progress = run
       ? { text: run.text, outcome: null }
       : { text: turn.answer, outcome: turn.outcome };
-    while (!signal.aborted) {
+    while (progress.outcome || !signal.aborted) {
       const changed = run?.changed(signal);
       yield progress;
       if (progress.outcome) return;

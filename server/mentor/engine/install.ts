@@ -66,9 +66,12 @@ async function unpackEngine(archive: string): Promise<string> {
 }
 
 async function findEngine(job: Job): Promise<string> {
-  const { settings, pins, env, signal } = job;
+  const { settings, pins, env } = job;
   const tried = (binary: string): Promise<string> =>
-    run(binary, ["--version"], { env: env as NodeJS.ProcessEnv, signal }).then(
+    run(binary, ["--version"], {
+      env: env as NodeJS.ProcessEnv,
+      timeout: 60_000,
+    }).then(
       () => binary,
       (error: unknown) => {
         throw new SetupError(

@@ -1,6 +1,6 @@
 import { execFileSync, spawn } from "node:child_process";
 import { createHash, randomBytes } from "node:crypto";
-import { once } from "node:events";
+import { getEventListeners, once } from "node:events";
 import {
   existsSync,
   mkdirSync,
@@ -147,7 +147,7 @@ describe.skipIf(process.platform === "win32")("the local engine", () => {
       );
     const problem = () =>
       states.find((state) => state.status === "unavailable")?.problem;
-    return { states, pids, problem, stop, folder };
+    return { states, pids, problem, stop, folder, signal: closing.signal };
   }
 
   test("is fetched once with progress, restarted when it dies, and ended with the server", async () => {
@@ -192,6 +192,12 @@ describe.skipIf(process.platform === "win32")("the local engine", () => {
       .poll(start({ MENTOR_DOWNLOAD: "off" }).problem, patiently)
       .toContain("MENTOR_DOWNLOAD is off");
     expect(fetched).toEqual([]);
+  });
+
+  test("keeps nothing from the tries that failed", async () => {
+    const { states, signal } = start({ MENTOR_DOWNLOAD: "off" });
+    await expect.poll(() => states.length, patiently).toBeGreaterThan(2);
+    expect(getEventListeners(signal, "abort").length).toBeLessThanOrEqual(1);
   });
 
   test("does not outlive a server that is killed outright", async () => {
