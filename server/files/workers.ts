@@ -66,7 +66,7 @@ export function createWorkers(threads: number): Workers {
   return {
     run: (userId, name, load) =>
       takeTurn(userId, async () =>
-        runLimited(pool, { name, input: await load() }),
+        runLimited<JobResult<typeof name>>(pool, { name, input: await load() }),
       ),
     stop: () => pool.destroy(),
   };

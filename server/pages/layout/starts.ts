@@ -78,7 +78,7 @@ async function marginNumerals(
   for (const numeral of near) {
     if (options.some(({ x, y }) => x === numeral.x && y === numeral.y))
       continue;
-    if (numeral.phrase && numeral.w > 3 * em) {
+    if (numeral.phrase && numeral.w > 3 * em && numeral.certainty >= 0.5) {
       const { text } = await read.phrase(numeral.phrase, 9);
       if (isNumberedAside(text) || passageHeading(text)) continue;
     }

@@ -17,25 +17,38 @@ export interface Ink extends Plane {
 
 const GRAIN = 28;
 
+/** On a dark ground, grain would otherwise be a large share of the light. */
+const DARKEST_GROUND = 140;
+
+function depthBelow(
+  paper: Plane,
+  cell: number,
+  { data: grey, width, height }: Plane,
+): Uint8Array {
+  const columnOf = Int32Array.from({ length: width }, (_, x) => x / cell);
+  const depth = new Uint8Array(grey.length);
+  for (let y = 0; y < height; y++) {
+    const grounds = paper.data.subarray(Math.floor(y / cell) * paper.width);
+    for (let x = 0, at = y * width; x < width; x++, at++) {
+      const ground = grounds[columnOf[x]!]!;
+      const drop = ground - grey[at]!;
+      if (drop > GRAIN / 4)
+        depth[at] = (255 * drop) / Math.max(ground, DARKEST_GROUND);
+    }
+  }
+  return depth;
+}
+
 /** Finds thin dark strokes. Shadows, tinted panels and the fat letters of a watermark count as paper. */
 export function inkOf(grey: Plane): Ink {
   const { width, height } = grey;
   const cell = Math.max(2, Math.round(Math.max(width, height) / 750));
   // Dark areas grow by a cell, or their rims would count as ink on the paper beside them.
   const paper = withoutThinDark(brightestByCell(grey, cell), 2, 1);
-  const columnOf = Int32Array.from({ length: width }, (_, x) => x / cell);
-  const { data } = emptyPlane(width, height);
+  const data = depthBelow(paper, cell, grey);
   const samples: number[] = [];
-  for (let y = 0; y < height; y++) {
-    const row = paper.data.subarray(Math.floor(y / cell) * paper.width);
-    for (let x = 0; x < width; x++) {
-      const ground = row[columnOf[x]!]!;
-      // On a dark ground, grain would otherwise be a large share of the light.
-      const depth =
-        (255 * (ground - grey.data[y * width + x]!)) / Math.max(ground, 140);
-      data[y * width + x] = Math.max(depth, 0);
-      if (depth > 1.5 * GRAIN && x % 8 === 0) samples.push(depth);
-    }
+  for (let at = 0; at < data.length; at += 13) {
+    if (data[at]! > 1.5 * GRAIN) samples.push(data[at]!);
   }
   const strength = quantile(samples, 0.9);
   return {
@@ -43,7 +56,7 @@ export function inkOf(grey: Plane): Ink {
     width,
     height,
     strength,
-    threshold: Math.max(GRAIN, 0.42 * strength),
+    threshold: Math.max(GRAIN, Math.round(0.42 * strength)),
   };
 }
 

@@ -11,7 +11,7 @@ import {
 /** A prime, so that the sampled pixels do not line up in columns. */
 const SAMPLE_STEP = 211;
 /** Paper is a little darker than its brightest grain, and should still come out white. */
-const WHITE = 255 * 1.06;
+const WHITE = 255 * 1.085;
 /** Anything darker than this share of the best-lit paper is a picture or the table, not a shadow. */
 const DEEPEST_SHADOW = 0.3;
 

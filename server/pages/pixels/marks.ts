@@ -13,62 +13,59 @@ const SPECK_PIXELS = 3;
 /** A dense page has about 6,000 letters. A picture with more marks than this is a texture. */
 const MAX_MARKS = 30_000;
 
+/** Moves the pixels that touch `seed` out of the plane and into `queue`. */
+function takeMark(
+  { data, width, height }: Plane,
+  threshold: number,
+  seed: number,
+  queue: Int32Array,
+): Mark {
+  let [left, top, right, bottom] = [width, height, 0, 0];
+  let peak = data[seed]!;
+  let end = 1;
+  queue[0] = seed;
+  data[seed] = 0;
+  for (let next = 0; next < end; next++) {
+    const at = queue[next]!;
+    const y = (at / width) | 0;
+    left = Math.min(left, at - y * width);
+    right = Math.max(right, at - y * width + 1);
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y + 1);
+    for (let row = at - width; row <= at + width; row += width) {
+      for (let near = row - 1; near <= row + 1; near++) {
+        if (data[near]! <= threshold) continue;
+        peak = Math.max(peak, data[near]!);
+        data[near] = 0;
+        queue[end++] = near;
+      }
+    }
+  }
+  return {
+    x: left,
+    y: top,
+    w: right - left,
+    h: bottom - top,
+    pixels: queue.slice(0, end),
+    peak,
+  };
+}
+
 /** The connected areas in which the plane is above the threshold. */
 export function findMarks(
-  { data, width, height }: Plane,
+  { data: values, width, height }: Plane,
   threshold: number,
 ): Mark[] {
   // With the outermost pixels cleared, every pixel that is visited has eight neighbours.
-  const left = data.slice().fill(0, 0, width).fill(0, -width);
-  for (let y = 1; y < height; y++) left.fill(0, y * width - 1, y * width + 1);
-  const neighbours = [
-    -width - 1,
-    -width,
-    -width + 1,
-    -1,
-    1,
-    width - 1,
-    width,
-    width + 1,
-  ];
-  const visited = new Int32Array(data.length);
+  const data = values.slice().fill(0, 0, width).fill(0, -width);
+  for (let y = 1; y < height; y++) data.fill(0, y * width - 1, y * width + 1);
+  const queue = new Int32Array(data.length);
   const marks: Mark[] = [];
-  let end = 0;
-
-  function collect(seed: number): Mark {
-    const start = end;
-    let [x0, y0, x1, y1, peak] = [width, height, 0, 0, 0];
-    visited[end++] = seed;
-    left[seed] = 0;
-    for (let next = start; next < end; next++) {
-      const at = visited[next]!;
-      const y = (at / width) | 0;
-      x0 = Math.min(x0, at - y * width);
-      x1 = Math.max(x1, at - y * width);
-      y0 = Math.min(y0, y);
-      y1 = Math.max(y1, y);
-      peak = Math.max(peak, data[at]!);
-      for (const step of neighbours) {
-        if (left[at + step]! <= threshold) continue;
-        left[at + step] = 0;
-        visited[end++] = at + step;
-      }
-    }
-    return {
-      x: x0,
-      y: y0,
-      w: x1 - x0 + 1,
-      h: y1 - y0 + 1,
-      pixels: visited.subarray(start, end),
-      peak,
-    };
-  }
-
-  for (let at = 0; at < left.length; at++) {
-    if (left[at]! <= threshold) continue;
-    const mark = collect(at);
-    if (mark.pixels.length >= SPECK_PIXELS && marks.push(mark) > MAX_MARKS)
-      return [];
+  for (let at = 0; at < data.length; at++) {
+    if (data[at]! <= threshold) continue;
+    const mark = takeMark({ data, width, height }, threshold, at, queue);
+    if (mark.pixels.length >= SPECK_PIXELS) marks.push(mark);
+    if (marks.length > MAX_MARKS) return [];
   }
   return marks;
 }

@@ -30,7 +30,7 @@ export function valueAt(
 export function greyOf({ rgb, width, height }: Picture): Plane {
   const data = new Uint8Array(width * height);
   for (let at = 0; at < data.length; at++) {
-    data[at] = (rgb[3 * at]! + rgb[3 * at + 1]! + rgb[3 * at + 2]!) / 3;
+    data[at] = ((rgb[3 * at]! + rgb[3 * at + 1]! + rgb[3 * at + 2]!) / 3) | 0;
   }
   return { data, width, height };
 }
@@ -45,37 +45,45 @@ export function brightestByCell(
   for (let y = 0; y < height; y++) {
     const row = cells.data.subarray(Math.floor(y / cell) * cells.width);
     for (let x = 0; x < width; x++) {
-      const value = data[y * width + x]!;
-      if (value > row[columnOf[x]!]!) row[columnOf[x]!] = value;
+      const column = columnOf[x]!;
+      row[column] = larger(row[column]!, data[y * width + x]!);
     }
   }
   return cells;
 }
 
-/** Spreads bright (1) or dark (-1) pixels along rows. The result is transposed, so two calls cover a square. */
+/** Without a branch, which on grainy paper the processor would mispredict half the time. */
+function larger(a: number, b: number): number {
+  return a - ((a - b) & ((a - b) >> 31));
+}
+
+const BRIGHT = 0;
+const DARK = 255;
+
+/** Spreads bright or dark pixels along rows. The result is transposed, so two calls cover a square. */
 function spreadRows(
   { data, width, height }: Plane,
   reach: number,
-  sign: number,
+  shade: number,
 ): Plane {
-  const spread = emptyPlane(height, width);
+  const spread = new Uint8Array(data.length);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const last = y * width + Math.min(x + reach, width - 1);
-      let most = -255;
+      let most = 0;
       for (let at = y * width + Math.max(x - reach, 0); at <= last; at++) {
-        most = Math.max(most, Math.imul(sign, data[at]!));
+        most = larger(most, data[at]! ^ shade);
       }
-      spread.data[x * height + y] = Math.abs(most);
+      spread[x * height + y] = most ^ shade;
     }
   }
-  return spread;
+  return { data: spread, width: height, height: width };
 }
 
 /** Morphological closing: dark things narrower than twice `reach` vanish, and wider ones keep their edges, or `grow`. */
 export function withoutThinDark(plane: Plane, reach: number, grow = 0): Plane {
-  const bright = spreadRows(spreadRows(plane, reach, 1), reach, 1);
-  return spreadRows(spreadRows(bright, reach + grow, -1), reach + grow, -1);
+  const bright = spreadRows(spreadRows(plane, reach, BRIGHT), reach, BRIGHT);
+  return spreadRows(spreadRows(bright, reach + grow, DARK), reach + grow, DARK);
 }
 
 /** Stretches a plane smoothly to another size. */

@@ -3,7 +3,7 @@ import type { Mark } from "@/server/pages/pixels/marks";
 import type { Point } from "@/shared/geometry/box";
 
 const DEGREE = Math.PI / 180;
-const MAX_POINTS = 25_000;
+const MAX_POINTS = 12_000;
 /** A tile's side in letter heights: small enough that perspective keeps its lines parallel. */
 const TILE = 16;
 
