@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useDrawings } from "@/hooks/formulas/use-drawings";
 import type { Span, TextSpan } from "@/lib/formulas/markdown";
 import { readableTex } from "@/lib/formulas/readable-tex";
+import { spokenLabel } from "@/lib/formulas/spoken-label";
 import {
   type Drawing,
   type Piece,
@@ -114,6 +115,7 @@ export function Paragraph({
   return (
     <Text
       variant={size}
+      aria-label={spokenLabel(spans)}
       aria-busy={loaded.isLoading}
       style={{ lineHeight: lineHeightFor(drawings.flat(), size) }}
     >

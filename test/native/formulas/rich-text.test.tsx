@@ -25,6 +25,8 @@ test("a formula reads as text, then becomes a sized view in a line tall enough f
   expect(inline.props.style.width / inline.props.style.height).toBeCloseTo(
     512 / 384,
   );
-  expect(screen.getByText(/^Kök/)).toHaveStyle({ lineHeight: 43 });
+  expect(screen.getByLabelText("Kök x=3/4'tür.")).toHaveStyle({
+    lineHeight: 43,
+  });
   expect(screen.getByRole("img", { name: "x²+1" })).toBeOnTheScreen();
 });

@@ -1,0 +1,2 @@
+/** A browser reads each formula's own label in its place. */
+export function spokenLabel(): undefined {}
