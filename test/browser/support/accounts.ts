@@ -62,11 +62,11 @@ export async function createStudent({
 export async function openAs(page: Page, { token, user }: Session, path = "/") {
   await page.goto(`${serverUrl()}/health`);
   await page.evaluate(
-    ([token, account]) => {
+    ({ token, account }) => {
       localStorage.setItem("sorudas.account", account);
       localStorage.setItem("sorudas.token", token);
     },
-    [token, JSON.stringify({ user })],
+    { token, account: JSON.stringify({ user }) },
   );
   await page.goto(serverUrl() + path);
 }

@@ -6,13 +6,16 @@ import { startScriptedModel } from "@/dev/model/scripted-model";
 import { createSampleAccounts } from "@/dev/samples/accounts";
 import { exportWeb } from "@/scripts/export-web";
 
-const outDir = ".cache/web-test";
-
-/** The web build on the real backend, with a scripted model server behind it. */
 export default async function startBackend() {
+  const outDir = ".cache/web-test";
   if (!process.env.REUSE_WEB_BUILD)
     await exportWeb({ outDir, standIns: ["store", "reminders"] });
 
+  return serveWebBuild(outDir);
+}
+
+/** A web build on the real backend, with a scripted model server behind it. Gives the way to stop both. */
+export async function serveWebBuild(outDir: string) {
   const model = await startScriptedModel({});
   process.env.MENTOR_URL = model.url;
   process.env.MEMBERSHIP_SECRET = `whsec_${randomBytes(32).toString("base64")}`;
