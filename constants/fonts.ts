@@ -5,5 +5,5 @@ export const interfaceFonts = {
   "Inter-Bold": require("@/assets/fonts/Inter-Bold.ttf"),
   "Inter-ExtraBold": require("@/assets/fonts/Inter-ExtraBold.ttf"),
   "JetBrainsMono-Medium": require("@/assets/fonts/JetBrainsMono-Medium.ttf"),
-  MaterialIcons: require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf"),
+  MaterialIcons: require("@/assets/fonts/MaterialIcons.ttf"),
 };

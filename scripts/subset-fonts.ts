@@ -1,6 +1,9 @@
 import { readFile, writeFile } from "node:fs/promises";
 import subsetFont from "subset-font";
 
+/** To use another Material icon, add its name to this file and run `npm run assets`. */
+const ICON_LIST = "constants/icons.json";
+
 function range(first: number, last: number): string {
   return String.fromCodePoint(
     ...Array.from({ length: last - first + 1 }, (_, at) => first + at),
@@ -27,3 +30,23 @@ for (const [name, source] of Object.entries(textFonts)) {
     await subsetFont(whole, LETTERS, { noLayoutClosure: true }),
   );
 }
+
+const icons =
+  "node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons";
+const allGlyphs: Record<string, number> = JSON.parse(
+  await readFile(`${icons}/glyphmaps/MaterialIcons.json`, "utf8"),
+);
+const iconNames = Object.keys(
+  JSON.parse(await readFile(ICON_LIST, "utf8")),
+).sort();
+const glyphs = Object.fromEntries(
+  iconNames.map((name) => [name, allGlyphs[name]!]),
+);
+await writeFile(
+  "assets/fonts/MaterialIcons.ttf",
+  await subsetFont(
+    await readFile(`${icons}/Fonts/MaterialIcons.ttf`),
+    String.fromCodePoint(...Object.values(glyphs)),
+  ),
+);
+await writeFile(ICON_LIST, `${JSON.stringify(glyphs, null, 2)}\n`);

@@ -1,4 +1,4 @@
-import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json" with { type: "json" };
+import glyphs from "@/constants/icons.json" with { type: "json" };
 import type { ReactElement } from "react";
 import { Text } from "react-native";
 import type { ColorName } from "@/constants/theme";
