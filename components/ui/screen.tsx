@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classNames } from "@/components/ui/class-names";
+import { FormScroll } from "@/components/ui/form-scroll";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 
 interface ScreenProps {
@@ -47,7 +48,7 @@ export function Screen({
         <OfflineBanner />
         {header}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
@@ -57,7 +58,7 @@ export function Screen({
             >
               {children}
             </View>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View className={classNames(COLUMN, "flex-1", className)}>
             {children}

@@ -1,18 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classNames } from "@/components/ui/class-names";
+import { FormScroll } from "@/components/ui/form-scroll";
 import { IconButton } from "@/components/ui/icon-button";
+import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { ToastHost } from "@/components/ui/toast-host";
-import { useReducedMotion } from "@/hooks/ui/use-reduced-motion";
 
 export interface SheetProps {
   visible: boolean;
@@ -34,18 +29,9 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const still = useReducedMotion();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
-      animationType={still ? "none" : "fade"}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
@@ -83,20 +69,20 @@ export function Sheet({
               />
             </View>
             {scroll ? (
-              <ScrollView
+              <FormScroll
                 keyboardShouldPersistTaps="handled"
                 contentContainerClassName="gap-4 px-5 pb-5 pt-1"
               >
                 {children}
-              </ScrollView>
+              </FormScroll>
             ) : (
               <View className="flex-1">{children}</View>
             )}
             {!!footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
-          <ToastHost />
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      <ToastHost />
+    </Overlay>
   );
 }

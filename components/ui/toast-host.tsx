@@ -1,10 +1,11 @@
 import { useEffect, useId, type ReactElement } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, useStore } from "zustand";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { shadows } from "@/constants/theme";
+import { useKeyboardHeight } from "@/hooks/ui/use-keyboard-height";
 import { hideToast, toastStore } from "@/lib/feedback/toast";
 
 const useHosts = create<string[]>(() => []);
@@ -13,6 +14,7 @@ const useHosts = create<string[]>(() => []);
 export function ToastHost(): ReactElement | null {
   const id = useId();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { toast } = useStore(toastStore);
   const onTop = useHosts((hosts) => hosts.at(-1) === id);
 
@@ -22,6 +24,12 @@ export function ToastHost(): ReactElement | null {
       useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
   }, [id]);
 
+  // iOS has no live regions.
+  useEffect(() => {
+    if (toast && onTop && Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast, onTop]);
+
   if (!toast || !onTop) return null;
   const { text, action } = toast;
   return (
@@ -30,7 +38,7 @@ export function ToastHost(): ReactElement | null {
       aria-live="polite"
       className="absolute max-w-[92%] flex-row items-center self-center rounded-3xl bg-night px-4"
       style={{
-        bottom: bottom + 100,
+        bottom: bottom + keyboardHeight + 100,
         boxShadow: shadows.floating,
         pointerEvents: action ? "auto" : "none",
       }}
