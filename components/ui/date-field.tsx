@@ -1,7 +1,9 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
 import { useState, type ReactElement } from "react";
-import { Platform, View } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 import {
   FIELD_TEXT,
   FieldFrame,
@@ -36,12 +38,31 @@ export function DateField({
   const [open, setOpen] = useState(false);
   const isDate = mode === "date";
   const shown = value && isDate ? format.date(value) : value;
+  const picker = {
+    mode,
+    value: dayjs(
+      value ? (isDate ? value : `2020-01-01T${value}`) : undefined,
+    ).toDate(),
+    minimumDate: min ? dayjs(min).toDate() : undefined,
+    maximumDate: max ? dayjs(max).toDate() : undefined,
+    onValueChange: (_: unknown, picked: Date) =>
+      onChange(isDate ? localDay(picked) : format.date(picked, "time")),
+  };
+
+  function pick(): void {
+    Keyboard.dismiss();
+    // As a component, Android's dialog would jump back to `value` at each render.
+    if (Platform.OS === "android")
+      DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+    else setOpen(!open);
+  }
+
   return (
     <View>
       <FieldFrame {...labels} focused={open}>
         <Touchable
           aria-label={`${labels.label}: ${shown}`}
-          onPress={() => setOpen(!open)}
+          onPress={pick}
           className="flex-1 flex-row items-center pr-3"
         >
           <Text className={FIELD_TEXT}>{shown}</Text>
@@ -50,19 +71,9 @@ export function DateField({
       </FieldFrame>
       {open && (
         <DateTimePicker
-          mode={mode}
-          display={Platform.OS === "ios" ? "spinner" : "default"}
+          {...picker}
+          display="spinner"
           locale={format.language}
-          value={dayjs(
-            value ? (isDate ? value : `2020-01-01T${value}`) : undefined,
-          ).toDate()}
-          minimumDate={min ? dayjs(min).toDate() : undefined}
-          maximumDate={max ? dayjs(max).toDate() : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_, picked) => {
-            setOpen(Platform.OS === "ios");
-            onChange(isDate ? localDay(picked) : format.date(picked, "time"));
-          }}
         />
       )}
     </View>
