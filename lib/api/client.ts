@@ -76,12 +76,17 @@ async function within<T>(
   step: () => Promise<T>,
 ): Promise<T> {
   let timedOut = false;
-  const timer = setTimeout(() => {
-    timedOut = true;
-    request.abort();
-  }, ms);
+  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    return await step();
+    return await new Promise<T>((resolve, reject) => {
+      timer = setTimeout(() => {
+        timedOut = true;
+        request.abort();
+        // On Android, reading a body that broke off never settles, even when aborted.
+        reject();
+      }, ms);
+      step().then(resolve, reject);
+    });
   } catch (cause) {
     if (timedOut)
       throw new AppError(0, "timeout", "The server did not answer in time", {
@@ -152,7 +157,21 @@ export const api = {
       : (undefined as RouteReply<R>);
   },
 
-  /** Gives the successful response as soon as it begins, for streams and files. */
+  /** Gives a file's content and media type. */
+  async download<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+  ): Promise<{ bytes: Uint8Array; type: string }> {
+    const request = new AbortController();
+    const response = await send(route, input as RequestParts, {}, request);
+    const body = await within(BODY_MS, request, () => response.arrayBuffer());
+    return {
+      bytes: new Uint8Array(body),
+      type: response.headers.get("content-type") ?? "",
+    };
+  },
+
+  /** Gives the successful response as soon as it begins, for streams. */
   open<R extends Route>(
     route: R,
     input?: RouteInput<R>,

@@ -35,11 +35,10 @@ export function serverTransport(userId: string): Device["transport"] {
 }
 
 async function downloadFile(id: string): Promise<FileSource> {
-  const response = await api.open(fileRoutes.download, { params: { id } });
-  const type = response.headers.get("content-type") ?? "";
-  const content = await response.arrayBuffer().catch(() => null);
-  if (!content || type.startsWith("text/")) {
+  const file = await api.download(fileRoutes.download, { params: { id } });
+  // A Wi-Fi sign-in page answers 200 too.
+  if (file.type.startsWith("text/")) {
     throw new AppError(0, "offline", "The file did not arrive");
   }
-  return { bytes: new Uint8Array(content), type };
+  return file;
 }
