@@ -33,11 +33,11 @@ export const mistakeScreens: ScreenTable<MistakeParams> = {
   MistakePicture: {
     link: "mistakes/:mistakeId/picture",
     component: lazyScreen(async () => (await later()).PictureScreen),
-    options: { fullScreenGestureEnabled: false },
+    options: { gestureEnabled: false },
   },
   SolveAgain: {
     link: "solve",
     component: lazyScreen(async () => (await later()).SolveScreen),
-    options: { fullScreenGestureEnabled: false },
+    options: { gestureEnabled: false },
   },
 };

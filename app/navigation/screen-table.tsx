@@ -14,7 +14,7 @@ export interface ScreenProps<
 
 interface ScreenOptions {
   /** False on a screen that is drawn on, where iOS would take a stroke for a swipe back. */
-  fullScreenGestureEnabled?: boolean;
+  gestureEnabled?: boolean;
 }
 
 /** A flow's screens, each with its address under `/app/`. */

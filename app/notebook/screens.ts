@@ -11,7 +11,7 @@ export type NotebookParams = {
 export const notebookScreens: ScreenTable<NotebookParams> = {
   Page: {
     link: "pages/:pageId",
-    options: { fullScreenGestureEnabled: false },
+    options: { gestureEnabled: false },
     component: lazyScreen(async () => (await later()).PageScreen),
   },
 };
