@@ -16,10 +16,16 @@ const chosen = process.env.SORUDAS_STAND_INS?.split(",").filter(Boolean) ?? [];
 const swaps = new Map(chosen.map((name) => standIns[name]));
 
 const config = getDefaultConfig(__dirname);
-// A module runs when it is first used, not at launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+config.transformer.getTransformOptions = async (_, { dev, platform }) => {
+  if (!dev && platform !== "web" && !process.env.EXPO_PUBLIC_API_URL)
+    throw new Error(
+      "A phone release needs the server's address in EXPO_PUBLIC_API_URL.",
+    );
+  // A module runs when it is first used, not at launch.
+  return {
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  };
+};
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, swaps.get(name) ?? name, platform);
 
