@@ -23,5 +23,6 @@ function project(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(project),
+  maxWorkers: 2,
   testTimeout: 120_000,
 };
