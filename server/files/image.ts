@@ -35,13 +35,19 @@ export async function openPhoto(bytes: Uint8Array): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
+export function shrink(image: Sharp, longSide: number): Sharp {
+  return image.resize(longSide, longSide, {
+    fit: "inside",
+    withoutEnlargement: true,
+  });
+}
+
 /** An opaque JPEG of at most `longSide` pixels. Sharp writes no metadata unless asked to. */
 export async function toJpeg(
   image: Sharp,
   longSide = fileLimits.storedSide,
 ): Promise<Jpeg> {
-  const { data, info } = await image
-    .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
+  const { data, info } = await shrink(image, longSide)
     .flatten({ background: "white" })
     .jpeg({ quality: 82 })
     .toBuffer({ resolveWithObject: true });

@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { type Jpeg, toJpeg } from "@/server/files/image";
+import { type Jpeg, shrink, toJpeg } from "@/server/files/image";
 import { bottom, hull, right } from "@/server/pages/edges";
 import { readLabels } from "@/server/pages/layout/labels";
 import { findPageNumber, readHeadings } from "@/server/pages/layout/margins";
@@ -23,6 +23,8 @@ export interface Examined extends Omit<PageFindings, "straightened"> {
   straight?: Jpeg & { mesh: number[] };
 }
 
+/** About 170 dots an inch on A4. Time and memory grow with its square. */
+const WORKING_SIDE = 2000;
 const EDGE = 0.004;
 
 const rounded = (fraction: number): number => Number(fraction.toFixed(4));
@@ -91,7 +93,7 @@ export async function examinePage({
   content: Uint8Array;
   words?: PrintedWord[] | null;
 }): Promise<Examined> {
-  const photo = await pictureOf(sharp(content));
+  const photo = await pictureOf(shrink(sharp(content), WORKING_SIDE));
   if (words?.length) {
     const examined = await examineView(photo, undefined, words);
     // Some PDFs have a scrambled text layer; those are read like any picture.

@@ -105,5 +105,13 @@ export async function findQuestions(
       (await findPassage(column, content, floor, bottom(column.area), read)) ??
       passage;
   }
-  return items.filter(isQuestion);
+  // In a carpet or a crowd, a few blots always read as "B)".
+  const letters = new Set(
+    page.options
+      .filter(({ style }) => style !== "blurred")
+      .map(({ letter }) => letter),
+  );
+  const isTest =
+    letters.size >= 3 || items.some(({ number }) => number.isClear);
+  return isTest ? items.filter(isQuestion) : [];
 }
