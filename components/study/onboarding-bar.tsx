@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, View } from "react-native";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useStudentExit } from "@/hooks/account/use-student-exit";
+import { useBackButton } from "@/hooks/ui/use-back-button";
 
 interface OnboardingBarProps {
   /** From 1. */
@@ -20,15 +21,7 @@ export function OnboardingBar({
 }: OnboardingBarProps): ReactElement {
   const { t } = useTranslation(["study", "common"]);
   const { signOut } = useStudentExit();
-
-  useEffect(() => {
-    if (step === 1 || Platform.OS !== "android") return;
-    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => backButton.remove();
-  }, [step, onBack]);
+  useBackButton(step > 1 ? onBack : undefined);
 
   return (
     <View className="min-h-14 w-full max-w-content flex-row items-center gap-3 self-center pl-1.5 pr-4">

@@ -1,6 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useBackButton } from "@/hooks/ui/use-back-button";
 
 export interface Selection {
   /** Undefined while the student is not selecting. */
@@ -20,25 +19,13 @@ export function useSelection(): Selection {
     });
   }, []);
 
-  const isSelecting = ids !== undefined;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== "android") return;
-      const backButton = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => {
-          setIds(undefined);
-          return true;
-        },
-      );
-      return () => backButton.remove();
-    }, [isSelecting]),
-  );
+  const stop = (): void => setIds(undefined);
+  useBackButton(ids && stop);
 
   return {
     ids,
     toggle,
     select: (chosen) => setIds(new Set(chosen)),
-    stop: () => setIds(undefined),
+    stop,
   };
 }
