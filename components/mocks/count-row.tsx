@@ -34,7 +34,7 @@ export function CountRow({
   chain,
   onChange,
 }: CountRowProps): ReactElement {
-  const { t } = useTranslation("mocks");
+  const { t } = useTranslation(["mocks", "common"]);
   return (
     <View className="flex-row gap-2">
       {COUNT_NAMES.map((count) => (
@@ -46,6 +46,7 @@ export function CountRow({
           aria-label={`${name}: ${t(count)}`}
           inputMode="numeric"
           enterKeyHint="next"
+          inputAccessoryViewButtonLabel={t("common:actions.continue")}
           submitBehavior="submit"
           selectTextOnFocus
           maxLength={5}
