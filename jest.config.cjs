@@ -1,6 +1,5 @@
 /** Packages that ship only ES modules, which Jest must transform. */
-const ES_MODULES =
-  "marked|github-slugger|uuid|react-error-boundary|@shopify/flash-list";
+const ES_MODULES = "marked|uuid|react-error-boundary|@shopify/flash-list";
 
 function project(platform) {
   const preset = `jest-expo/${platform}`;

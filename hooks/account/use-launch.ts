@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { interfaceFonts } from "@/constants/fonts";
 import { restorePreferences } from "@/lib/preferences/preferences";
-import { watchResetLinks } from "@/lib/session/reset-link";
+import { readLaunchLink } from "@/lib/session/reset-link";
 import { restoreSession } from "@/lib/session/session";
 
 void preventAutoHideAsync();
@@ -12,7 +12,6 @@ const fonts = Promise.allSettled([loadAsync(interfaceFonts)]);
 const launch = Promise.allSettled([
   restoreSession(),
   restorePreferences(),
-  watchResetLinks(),
   // A browser redraws text when its font arrives; a phone does not.
   Platform.OS !== "web" && fonts,
 ]);
@@ -21,8 +20,11 @@ const launch = Promise.allSettled([
 export function useLaunch(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    if (ready) hide();
-    else void launch.then(() => setReady(true));
+    if (ready) return void hide();
+    // Android can open the app by a link while its JavaScript still runs from the last time.
+    void Promise.allSettled([launch, readLaunchLink()]).then(() =>
+      setReady(true),
+    );
   }, [ready]);
   return ready;
 }

@@ -12,8 +12,9 @@ function takeToken(url: string | null): void {
   if (token) resetLinkStore.setState({ token });
 }
 
-export async function watchResetLinks(): Promise<void> {
-  addEventListener("url", ({ url }) => takeToken(url));
+addEventListener("url", ({ url }) => takeToken(url));
+
+export async function readLaunchLink(): Promise<void> {
   takeToken(await getInitialURL());
 }
 

@@ -12,7 +12,7 @@ test.each([
   ["visitor", "forgot-password", "Send link"],
   ["visitor", "privacy", "WHO SEES IT"],
   ["visitor", "terms", "YOUR CONTENT"],
-  ["visitor", "new-password", "Save password"],
+  ["visitor", "new-password?token=abc", "Save password"],
   ["newcomer", "role", "I'm a student"],
   ["beginner", "onboarding", "KPSS"],
   ["student", "home", /days left/],

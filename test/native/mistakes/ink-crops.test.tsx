@@ -7,7 +7,6 @@ import { cutInk } from "@/lib/mistakes/cut-ink";
 import { strokesOf, wordIcin } from "@/test/support/handwriting";
 
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
-jest.mock("@/lib/ids", () => ({ newId: () => crypto.randomUUID() }));
 
 const ink = { strokes: strokesOf(wordIcin({ x: 100, y: 100 })), textBoxes: [] };
 const aroundWord = { x: 90, y: 90, w: 120, h: 80 };

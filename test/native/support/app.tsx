@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import { App } from "@/app/app";
 // Transforming every screen takes long with a cold cache, and imports have no time limit.
 import "@/app/navigation/later";
-import { resetLinkStore } from "@/lib/session/reset-link";
+import { dropResetLink } from "@/lib/session/reset-link";
 import { beginSession, endSession, updateAccount } from "@/lib/session/session";
 import { openAccount } from "@/lib/sync/open-account";
 import { entitlement, scriptedServer } from "@/test/native/support/server";
@@ -124,9 +124,7 @@ export async function openLink(who: string, path: string): Promise<void> {
       user: { id: who, email: `${who}@example.com`, role: roles[who] },
     });
   await updateAccount({ entitlement });
-  resetLinkStore.setState({
-    token: path === "new-password" ? "token" : undefined,
-  });
+  dropResetLink();
   jest
     .spyOn(Linking, "getInitialURL")
     .mockResolvedValue(`sorudas://app/${path}`);
