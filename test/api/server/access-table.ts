@@ -52,7 +52,7 @@ export const accessTable: Record<string, [Audience, outcome: string]> = {
   "POST /chat/messages/:id/stop": ["students", "not_found"],
   "POST /chat/messages/:id/report": ["students", "not_found"],
   "GET /parent-links/:id": ["students", "not_found"],
-  "PUT /parent-links/:id": ["students", "not_found"],
+  "PUT /parent-links/:id": ["students", "ok"],
 
   "GET /chat/threads": ["Premium", "ok"],
   "GET /chat/threads/:id": ["Premium", "not_found"],
