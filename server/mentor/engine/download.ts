@@ -4,10 +4,13 @@ import { mkdir, rename, rm, stat, statfs } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { ReadableStream } from "node:stream/web";
+import { lockFile } from "@/server/file-lock";
 import type { Pin } from "@/server/mentor/engine/pins";
 
 /** The database shares this disk, and must not find it full. */
 const DISK_RESERVE_BYTES = 500e6;
+
+export class WrongChecksum extends Error {}
 
 /** A pin's file has a folder named by its hash, so a new pin never meets an old file. */
 export function pathOf({ url, sha256 }: Pin, folder: string): string {
@@ -75,11 +78,19 @@ export async function download(
   if (existsSync(path)) return path;
   const partial = `${path}.part`;
   await mkdir(dirname(path), { recursive: true });
-  await fetchRest(pin.url, partial, signal, onBytes);
-  if ((await sha256Of(partial, signal)) !== pin.sha256) {
-    await rm(partial);
-    throw new Error("its checksum is wrong");
+  // Servers on one PostgreSQL may share the folder.
+  const unlock = await lockFile(`${path}.lock`);
+  if (!unlock) throw new Error("another server is fetching it");
+  try {
+    if (existsSync(path)) return path;
+    await fetchRest(pin.url, partial, signal, onBytes);
+    if ((await sha256Of(partial, signal)) !== pin.sha256) {
+      await rm(partial);
+      throw new WrongChecksum("its checksum is wrong");
+    }
+    await rename(partial, path);
+    return path;
+  } finally {
+    await unlock();
   }
-  await rename(partial, path);
-  return path;
 }

@@ -3,7 +3,11 @@ import { existsSync } from "node:fs";
 import { mkdtemp, readdir, rename } from "node:fs/promises";
 import { basename, dirname, join, resolve } from "node:path";
 import { promisify } from "node:util";
-import { download, pathOf } from "@/server/mentor/engine/download";
+import {
+  download,
+  pathOf,
+  WrongChecksum,
+} from "@/server/mentor/engine/download";
 import type { Pin, Pins } from "@/server/mentor/engine/pins";
 import { reasonOf } from "@/server/mentor/model/host";
 import type { MentorSettings } from "@/server/mentor/settings";
@@ -47,9 +51,12 @@ async function fetchPin(
     throw new SetupError(`MENTOR_DOWNLOAD is off. ${advice}`);
   }
   return download(pin, folder, signal, onBytes).catch((error: unknown) => {
-    throw new SetupError(
-      `Could not download ${pin.url} (${reasonOf(error)}); it will be tried again. ${advice}`,
-    );
+    const problem = `Could not download ${pin.url} (${reasonOf(error)})`;
+    throw error instanceof WrongChecksum
+      ? new WrongChecksum(
+          `${problem}; restart the server to try again. ${advice}`,
+        )
+      : new SetupError(`${problem}; it will be tried again. ${advice}`);
   });
 }
 

@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { WrongChecksum } from "@/server/mentor/engine/download";
 import { install, type Installation } from "@/server/mentor/engine/install";
 import { type Engine, startEngine } from "@/server/mentor/engine/process";
 import { connect, type Endpoint } from "@/server/mentor/model/endpoint";
@@ -29,13 +30,20 @@ async function whenLoaded(engine: Engine): Promise<Endpoint> {
 export function localHost(installation: Installation): Host {
   return async (report, signal) => {
     let retryMs = FIRST_RETRY_MS;
+    let furthest = 0;
+    const onProgress = (progress: number): void => {
+      // A line that drops now and then is still getting somewhere.
+      if (progress > furthest) [furthest, retryMs] = [progress, FIRST_RETRY_MS];
+      report({ status: "downloading", progress });
+    };
+
     report({ status: "loading" });
     while (!signal.aborted) {
       try {
         const files = await install({
           ...installation,
           signal,
-          onProgress: (progress) => report({ status: "downloading", progress }),
+          onProgress,
         });
         report({ status: "loading" });
         const engine = await startEngine(files, installation, signal);
@@ -47,6 +55,8 @@ export function localHost(installation: Installation): Host {
         throw new Error(`The engine ended (${exited.reason}); restarting it.`);
       } catch (error) {
         report({ status: "unavailable", problem: reasonOf(error) });
+        // Otherwise the same gigabytes would be fetched and thrown away for ever.
+        if (error instanceof WrongChecksum) return;
       }
       await pause(retryMs, signal);
       retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS);

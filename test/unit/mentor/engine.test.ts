@@ -40,6 +40,16 @@ const hub = express()
       () => response.socket?.end(),
     );
   })
+  .get("/patchy/model.gguf", (request, response) => {
+    const start = Number(/\d+/.exec(request.headers.range ?? "0"));
+    response
+      .status(start ? 206 : 200)
+      .set("content-length", String(400_000 - start));
+    response.write(
+      readFileSync(join(root, "model.gguf")).subarray(start, start + 50_000),
+      () => setTimeout(() => response.socket?.end(), 100),
+    );
+  })
   .get("/moved/model.gguf", (_request, response) =>
     response.redirect("/model.gguf"),
   )
@@ -112,6 +122,16 @@ describe("a download", () => {
     expect(readFileSync(path).equals(model)).toBe(true);
   });
 
+  test("is left to one of two servers that share a folder", async () => {
+    const folder = newFolder();
+    fetched.length = 0;
+    await Promise.allSettled(
+      [1, 2].map(() => download(pins.model, folder, never, () => {})),
+    );
+    expect(fetched).toEqual(["/model.gguf whole"]);
+    expect(readFileSync(pathOf(pins.model, folder)).equals(model)).toBe(true);
+  });
+
   test("with the wrong checksum is thrown away", async () => {
     const folder = newFolder();
     const wrong = { ...pins.model, sha256: pins.projector.sha256 };
@@ -147,7 +167,15 @@ describe.skipIf(process.platform === "win32")("the local engine", () => {
       );
     const problem = () =>
       states.find((state) => state.status === "unavailable")?.problem;
-    return { states, pids, problem, stop, folder, signal: closing.signal };
+    return {
+      states,
+      pids,
+      problem,
+      stop,
+      folder,
+      hosting,
+      signal: closing.signal,
+    };
   }
 
   test("is fetched once with progress, restarted when it dies, and ended with the server", async () => {
@@ -185,6 +213,22 @@ describe.skipIf(process.platform === "win32")("the local engine", () => {
     await expect
       .poll(problem, patiently)
       .toMatch(/HTTP 404.*MENTOR_MODEL.*MENTOR_URL/);
+  });
+
+  test("is not held up longer each time a download is cut", async () => {
+    const { pids } = start(
+      {},
+      { model: pin("model.gguf", "patchy/model.gguf") },
+    );
+    await expect.poll(pids, patiently).toHaveLength(1);
+  });
+
+  test("does not fetch a model with the wrong checksum again and again", async () => {
+    const model = { ...pins.model, sha256: pins.projector.sha256 };
+    const { hosting, problem } = start({}, { model });
+    await hosting;
+    expect(problem()).toMatch(/checksum is wrong.*restart.*MENTOR_MODEL/);
+    expect(fetched).toEqual(["/llama-b1.tar.gz whole", "/model.gguf whole"]);
   });
 
   test("fetches nothing with MENTOR_DOWNLOAD off", async () => {
