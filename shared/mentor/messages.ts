@@ -1,4 +1,11 @@
 import { z } from "zod";
+import {
+  fileIdSchema,
+  fileLimits,
+  fileTypeSchema,
+} from "@/shared/files/routes";
+import { taskSchema } from "@/shared/study/records";
+import { recordIdSchema } from "@/shared/sync/envelope";
 import { languageSchema } from "@/shared/text/language";
 
 export const MAX_MESSAGE_LENGTH = 8000;
@@ -13,18 +20,22 @@ export const intentSchema = z.enum([
 ]);
 export type Intent = z.infer<typeof intentSchema>;
 
-const recordId = z.string().min(1).max(200);
+/** Text copied from a PDF can hold NUL characters, which PostgreSQL cannot store. */
+export const typedText = z
+  .string()
+  .overwrite((text) => text.replaceAll("\0", ""))
+  .trim();
 
 /** What a chat was opened from. */
 export const aboutSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("topic"), topicId: recordId }),
+  z.object({ type: z.literal("topic"), topicId: recordIdSchema }),
   z.object({
     type: z.literal("task"),
-    topicId: recordId.nullable(),
-    kind: z.enum(["study", "practice", "review"]),
-    minutes: z.int().min(1).max(720),
+    topicId: recordIdSchema.nullable(),
+    kind: taskSchema.shape.kind,
+    minutes: taskSchema.shape.minutes,
   }),
-  z.object({ type: z.literal("mistake"), mistakeId: recordId }),
+  z.object({ type: z.literal("mistake"), mistakeId: recordIdSchema }),
 ]);
 export type About = z.infer<typeof aboutSchema>;
 
@@ -39,7 +50,7 @@ const areaSchema = z.object({
 
 /** One question on an attached page. Its boxes are in fractions of the upright page. */
 export const pickSchema = z.object({
-  page: z.int().min(1).max(10).default(1),
+  page: z.int().min(1).max(fileLimits.pdfPages).default(1),
   box: areaSchema,
   /** A text that this question shares with others. */
   passage: areaSchema.nullish(),
@@ -51,8 +62,8 @@ export const questionSchema = z
   .object({
     id: z.uuid(),
     threadId: z.uuid(),
-    text: z.string().trim().max(MAX_MESSAGE_LENGTH).default(""),
-    fileId: recordId.nullish(),
+    text: typedText.max(MAX_MESSAGE_LENGTH).default(""),
+    fileId: fileIdSchema.nullish(),
     pick: pickSchema.nullish(),
     /** The app's language, for a message whose own words do not show one. */
     language: languageSchema.default("tr"),
@@ -89,7 +100,7 @@ export const messageSchema = z.object({
   text: z.string(),
   /** The id of the attached file. */
   attachmentPath: z.string().nullable(),
-  attachmentType: z.enum(["image", "pdf"]).nullable(),
+  attachmentType: fileTypeSchema.nullable(),
   attachmentPages: z.int().nullable(),
   pick: pickSchema.nullable(),
   intent: intentSchema.nullable(),

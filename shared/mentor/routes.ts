@@ -5,6 +5,7 @@ import {
   messageSchema,
   questionSchema,
   threadSchema,
+  typedText,
 } from "@/shared/mentor/messages";
 import { mentorStateSchema } from "@/shared/mentor/state";
 
@@ -13,7 +14,7 @@ const eventStream = "text/event-stream";
 
 export const reportSchema = z.object({
   reason: z.enum(["wrong", "unclear", "harmful", "other"]).default("other"),
-  comment: z.string().trim().max(1000).default(""),
+  comment: typedText.max(1000).default(""),
 });
 export type Report = z.infer<typeof reportSchema>;
 
@@ -53,7 +54,7 @@ export const mentorRoutes = {
     summary: "Rename a thread",
     access: "premium",
     params: byId,
-    body: z.object({ title: z.string().trim().min(1).max(MAX_TITLE_LENGTH) }),
+    body: z.object({ title: typedText.min(1).max(MAX_TITLE_LENGTH) }),
     reply: threadSchema,
   },
   deleteThread: {

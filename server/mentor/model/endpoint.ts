@@ -1,5 +1,5 @@
 import { addAbortListener } from "node:events";
-import OpenAI from "openai";
+import OpenAI, { APIConnectionTimeoutError } from "openai";
 import { z } from "zod";
 import { SetupError } from "@/server/setup-error";
 
@@ -29,9 +29,11 @@ const UNREPORTED_CONTEXT_TOKENS = 4096;
 const UNREPORTED_SLOTS = 4;
 
 const modelListSchema = z.object({
-  data: z.array(
-    z.object({ id: z.string(), max_model_len: z.number().nullish() }),
-  ),
+  // Ollama sends null until a model is pulled.
+  data: z
+    .array(z.object({ id: z.string(), max_model_len: z.number().nullish() }))
+    .nullable()
+    .transform((models) => models ?? []),
 });
 
 const llamaPropsSchema = z.object({
@@ -71,7 +73,11 @@ export async function connect(
   );
   const props = await probe(client, url.replace(/v1$/, "props"), signal)
     .then(llamaPropsSchema.parse)
-    .catch(() => undefined);
+    .catch((error: unknown) => {
+      // A busy llama.cpp must not be taken for another engine, with a smaller context.
+      if (error instanceof APIConnectionTimeoutError) throw error;
+      return undefined;
+    });
 
   // llama.cpp serves its one model under any name; Ollama adds ":latest" to a bare one.
   const needsName = data.length > 1 || (stated.model && !props);

@@ -71,7 +71,7 @@ function failureOf(error: unknown, hasBegun: boolean): AnswerFailure {
   if (error.status === 503) return "mentor_loading";
   const isTooLong =
     error.type === "exceed_context_size_error" ||
-    (error.status === 400 && /context length/i.test(error.message));
+    (error.status === 400 && /(context|model) length/i.test(error.message));
   return isTooLong ? "question_too_long" : "mentor_failed";
 }
 

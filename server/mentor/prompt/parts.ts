@@ -48,5 +48,6 @@ export function imagePart(jpeg: Buffer, longSide: number): Part {
  * such as `<|im_start|>`, which engines honour wherever it stands. `a<b` is left alone.
  */
 export function inert(text: string): string {
-  return text.replace(/<(?=[|｜/]|s>|[a-z_]{3})/gi, "< ");
+  // llama.cpp refuses JSON that holds half an emoji, as a note cut at its limit can.
+  return text.toWellFormed().replace(/<(?=[|｜/]|s>|[a-z_]{3})/gi, "< ");
 }

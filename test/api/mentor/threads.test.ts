@@ -5,6 +5,7 @@ import { chatThreads } from "@/drizzle/schema/mentor";
 import { MAX_TURNS_PER_THREAD } from "@/server/mentor/chat/questions";
 import { MAX_MESSAGE_LENGTH } from "@/shared/mentor/messages";
 import { mentorRoutes as routes } from "@/shared/mentor/routes";
+import { recordRoutes } from "@/shared/sync/record-routes";
 import { answerAgain, ask, newQuestion, threadOf } from "@/test/support/chat";
 import { startTestServer } from "@/test/support/server";
 
@@ -86,6 +87,32 @@ test("an empty or overlong message, a reused id and a full thread are refused, a
     ).rejects.toMatchObject({ code });
   }
   expect(await student.call(routes.threads)).toHaveLength(1);
+});
+
+test("a question or a title with a NUL or half an emoji is taken", async () => {
+  const student = await server.premiumStudent();
+  const question = newQuestion({ text: "Gra\0fik \ud83d" });
+  expect((await ask(student, question)).outcome).toBe("done");
+  await student.call(routes.renameThread, {
+    params: { id: question.threadId },
+    body: { title: "Gra\0fik" },
+  });
+  expect(await threadOf(student, question)).toMatchObject({
+    title: "Grafik",
+    messages: [{ text: "Grafik \ufffd" }, { status: "done" }],
+  });
+});
+
+test("half an emoji in a mistake's note does not reach the engine", async () => {
+  const student = await server.premiumStudent();
+  await student.call(recordRoutes.mistakeItem.put, {
+    params: { id: "m" },
+    body: { note: "Zordu \ud83d" },
+  } as never);
+  const question = newQuestion({ about: { type: "mistake", mistakeId: "m" } });
+  await ask(student, question);
+  const [request] = await model.requests(question.text);
+  expect(request!.messages.at(-1)!.text).toContain("Zordu \ufffd");
 });
 
 test("with its model dead, the server says so, and answers again once the model is back", async ({
