@@ -2,6 +2,7 @@ import { hash, verify } from "@node-rs/argon2";
 import { and, eq, isNull, or } from "drizzle-orm";
 import { users } from "@/drizzle/schema/auth";
 import type { Database } from "@/server/database/database";
+import { failedWith } from "@/server/database/errors";
 import { AppError } from "@/shared/api/error";
 import type { Role, User } from "@/shared/auth/routes";
 
@@ -93,5 +94,11 @@ export async function deleteAccount(
   db: Database,
   userId: string,
 ): Promise<void> {
-  await db.delete(users).where(eq(users.id, userId));
+  try {
+    await db.delete(users).where(eq(users.id, userId));
+  } catch (error) {
+    // A push or a question under way takes the same locks in the other order.
+    if (!failedWith(error, "deadlock")) throw error;
+    await deleteAccount(db, userId);
+  }
 }

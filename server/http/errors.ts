@@ -1,17 +1,17 @@
-import { DrizzleQueryError } from "drizzle-orm";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "pino";
+import { failedWith } from "@/server/database/errors";
 import { RateLimited } from "@/server/limits/rate";
 import { AppError } from "@/shared/api/error";
 
 function explain(error: unknown): AppError {
   if (error instanceof AppError) return error;
 
-  // SQLSTATE class 22 is a value that the database cannot hold, such as a NUL character.
-  if (
-    error instanceof DrizzleQueryError &&
-    (error.cause as { code?: string } | undefined)?.code?.startsWith("22")
-  ) {
+  // Rows refer to their account, which can be deleted while a request runs.
+  if (failedWith(error, "missingReference")) {
+    return new AppError(401, "unauthorized", "The account has been deleted.");
+  }
+  if (failedWith(error, "unstorableValue")) {
     return new AppError(
       400,
       "invalid_input",

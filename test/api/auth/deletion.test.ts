@@ -1,15 +1,33 @@
+import { EventEmitter, once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
+import { sql } from "drizzle-orm";
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
 import { issueResetToken } from "@/server/auth/password-reset";
+import { pushRecords } from "@/server/sync/push";
 import { authRoutes } from "@/shared/auth/routes";
 import { parentRoutes } from "@/shared/parents/routes";
 import { syncRoutes } from "@/shared/sync/routes";
 import { rowsMentioning } from "@/test/support/all-tables";
 import { fillAccount, linkParent } from "@/test/support/fill-account";
+import { postgresUrl } from "@/test/support/postgres";
 import { startTestServer } from "@/test/support/server";
 
 const model = await startScriptedModel();
-const server = await startTestServer({ MENTOR_URL: model.url });
+const bodies = new EventEmitter();
+const server = await startTestServer(
+  { MENTOR_URL: model.url },
+  {
+    middleware: [
+      (req, _res, next) => {
+        if (req.path === syncRoutes.push.path)
+          req.once("resume", () => bodies.emit("read"));
+        next();
+      },
+    ],
+  },
+);
 afterAll(() => server.stop().finally(model.close));
 
 async function tablesMentioning(
@@ -62,3 +80,51 @@ test("deleting a parent ends the link", async () => {
   expect(await tablesMentioning(parent.user.id)).toEqual([]);
   expect(await student.call(parentRoutes.links)).toEqual([]);
 });
+
+test("a push that was on its way when the account went is told to sign in, and leaves nothing", async () => {
+  const student = await server.student();
+  const body = JSON.stringify({ records: [] });
+  const push = request(server.url + syncRoutes.push.path, {
+    method: "POST",
+    headers: { authorization: `Bearer ${student.token}` },
+  });
+  const admitted = once(bodies, "read");
+  push.write(body.slice(0, 1));
+  await admitted;
+  await student.call(authRoutes.deleteAccount);
+  const [response] = await once(push.end(body.slice(1)), "response");
+  expect(await json(response)).toMatchObject({
+    error: { code: "unauthorized" },
+  });
+  expect(await tablesMentioning(student.user.id)).toEqual([]);
+});
+
+test.runIf(postgresUrl)(
+  "an account is deleted even while its records are being written",
+  async () => {
+    const student = await server.student();
+    const waitingForLock = async () =>
+      (
+        await server.db.execute(
+          sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+        )
+      ).rows;
+    let deleting: Promise<Response> | undefined;
+    const writing = pushRecords(
+      server.db,
+      student.user.id,
+      Date.now(),
+      async () => {
+        deleting = student.open(authRoutes.deleteAccount);
+        await expect.poll(waitingForLock, { timeout: 20_000 }).toHaveLength(1);
+        return [
+          { kind: "task", id: "t", updatedAt: 1, writeId: "a", fields: null },
+        ];
+      },
+    );
+    // PostgreSQL may end either of the two.
+    await Promise.allSettled([writing]);
+    expect((await deleting)?.status).toBe(204);
+    expect(await tablesMentioning(student.user.id)).toEqual([]);
+  },
+);
