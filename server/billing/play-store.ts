@@ -30,6 +30,14 @@ const paidStates = ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"];
 const finalStates = ["EXPIRED", "PENDING_PURCHASE_CANCELED"];
 const rechecksAtOnce = 10;
 
+function nextCheck(state: string, expiresAt: Date, now: Date): Date | null {
+  if (finalStates.includes(state)) return null;
+  const tomorrow = dayjs(now).add(1, "day").toDate();
+  if (expiresAt > now) return expiresAt < tomorrow ? expiresAt : tomorrow;
+  const isRenewing = state === "ACTIVE";
+  return isRenewing ? dayjs(now).add(1, "minute").toDate() : tomorrow;
+}
+
 function toPurchase(
   token: string,
   subscription: PlaySubscription,
@@ -41,15 +49,12 @@ function toPurchase(
     "",
   );
   const expiresAt = paidStates.includes(state) || expiry < now ? expiry : now;
-  const tomorrow = dayjs(now).add(1, "day").toDate();
-  const nextCheck =
-    expiresAt > now && expiresAt < tomorrow ? expiresAt : tomorrow;
   return {
     seller,
     purchaseId: token,
     expiresAt,
     statedAt: now,
-    recheckAt: finalStates.includes(state) ? null : nextCheck,
+    recheckAt: nextCheck(state, expiresAt, now),
     buyerId:
       subscription.externalAccountIdentifiers?.obfuscatedExternalAccountId,
     isTest: !!subscription.testPurchase,

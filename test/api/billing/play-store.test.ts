@@ -88,6 +88,15 @@ test("a renewal is picked up at the expiry", async () => {
   expect(await hasPremiumAfter(2, student)).toBe(true);
 });
 
+test("a renewal that Google records a little late does not cost a day of Premium", async () => {
+  const student = await server.student();
+  const token = sell(student, standing("ACTIVE", 3));
+  await claim(student, token);
+  await server.sweep(hour(3));
+  change(token, standing("ACTIVE", 723));
+  expect(await hasPremiumAfter(3.1, student)).toBe(true);
+});
+
 test("a refund ends Premium within a day", async () => {
   const student = await server.student();
   const token = sell(student);
