@@ -34,6 +34,11 @@ export function createMailer({ env, publicUrl }: Context): SendMail | null {
       connectionTimeout: timeoutMs,
       greetingTimeout: timeoutMs,
       socketTimeout: timeoutMs,
-    }).sendMail({ ...mail, from: MAIL_FROM ?? defaultSender(publicUrl()) });
+    })
+      .sendMail({ ...mail, from: MAIL_FROM ?? defaultSender(publicUrl()) })
+      .catch(({ message }: Error) => {
+        // A refusal quotes the address, which must stay out of the log.
+        throw new Error(message.replaceAll(mail.to, "recipient"));
+      });
   };
 }

@@ -1,4 +1,7 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
 import dayjs from "dayjs";
+import { SMTPServer } from "smtp-server";
 import { afterAll, expect, test, vi } from "vitest";
 import { startMailbox } from "@/dev/mail/mailbox";
 import { issueResetToken } from "@/server/auth/password-reset";
@@ -135,6 +138,39 @@ test("the server rides out a dead mail server", async ({ onTestFinished }) => {
     .poll(() => revived.messages(body.email), patience)
     .toHaveLength(1);
 });
+
+async function logOfRefusedMail(host: string, email: string): Promise<string> {
+  const smtp = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(new Error(`<${address}> is full`)),
+  });
+  await once(smtp.listen(0, host), "listening");
+  const { port } = smtp.server.address() as AddressInfo;
+  const twin = await server.startTwin({ SMTP_URL: `smtp://${host}:${port}` });
+  await twin.anyone.call(authRoutes.forgot, { body: { email } });
+  await twin.stop();
+  smtp.close();
+  return twin.logs.join();
+}
+
+test("a refused mail is logged with its reason, and without its address", async () => {
+  const { email } = (await server.student()).user;
+  const log = await logOfRefusedMail("127.0.0.1", email);
+  expect(log).toContain("is full");
+  expect(log).not.toContain(email);
+});
+
+// Only Linux has a second loopback address to stand for another machine.
+test.runIf(process.platform === "linux")(
+  "nothing goes to another machine's mail server without TLS",
+  async () => {
+    const { email } = (await server.student()).user;
+    expect(await logOfRefusedMail("127.0.0.2", email)).toContain("STARTTLS");
+  },
+);
 
 test("a server with no SMTP_URL says that it cannot send mail", async ({
   onTestFinished,
