@@ -1,4 +1,3 @@
-import { Piscina } from "piscina";
 import { perServer } from "@/server/feature";
 import type {
   JobInput,
@@ -6,14 +5,10 @@ import type {
   JobResult,
   Outcome,
 } from "@/server/files/jobs";
-import { createTurns } from "@/server/files/turns";
+import { createThreads } from "@/server/threads";
 import { fileError } from "@/shared/files/errors";
 
-const JOB_LIMIT_MS = 60_000;
-const IDLE_MS = 10 * 60_000;
-
 export interface Workers {
-  /** `load` is called when the job's turn comes, so that waiting jobs hold no file in memory. */
   run<Name extends JobName>(
     userId: string,
     name: Name,
@@ -22,53 +17,27 @@ export interface Workers {
   stop(): Promise<void>;
 }
 
-/** Aborting a job ends its thread, which is the only way to stop a PDF that never finishes drawing. */
-async function runLimited<Result>(pool: Piscina, job: object): Promise<Result> {
-  const watch = new AbortController();
-  const fail = (reason: Error): void => watch.abort(reason);
-  const timer = setTimeout(
-    () => fail(fileError("file_too_complex")),
-    JOB_LIMIT_MS,
-  );
-  // A thread that cannot start is the server's fault, and must not be blamed on the file.
-  pool.once("error", fail);
-  try {
-    const outcome: Outcome<Result> = await pool.run(job, {
-      signal: watch.signal,
-    });
-    if ("refusal" in outcome) throw fileError(outcome.refusal);
-    return outcome.result;
-  } catch (error) {
-    throw watch.signal.reason ?? error;
-  } finally {
-    clearTimeout(timer);
-    pool.off("error", fail);
-  }
-}
-
-/** Threads start on demand and end when idle, which gives their WebAssembly memory back. */
-export function createWorkers(threads: number): Workers {
-  const pool = new Piscina({
-    filename: new URL("./worker.js", import.meta.url).href,
-    minThreads: 0,
-    maxThreads: threads,
-    idleTimeout: IDLE_MS,
-    execArgv: [],
+export function createWorkers(count: number): Workers {
+  const threads = createThreads({
+    worker: new URL("./worker.js", import.meta.url),
+    count,
+    idleMs: 10 * 60_000,
+    jobLimitMs: 60_000,
+    tooSlow: () => fileError("file_too_complex"),
+    waitingPerStudent: 30,
+    waitingInAll: 100 * count,
+    busy: () => fileError("files_busy"),
   });
-  // A thread that fails between jobs is replaced; unheard, its error would end the process.
-  pool.setMaxListeners(threads + 1).on("error", () => {});
-  const takeTurn = createTurns({
-    running: threads,
-    waitingPerAccount: 30,
-    waitingAccounts: 50 * threads,
-  });
-
   return {
-    run: (userId, name, load) =>
-      takeTurn(userId, async () =>
-        runLimited<JobResult<typeof name>>(pool, { name, input: await load() }),
-      ),
-    stop: () => pool.destroy(),
+    async run(userId, name, load) {
+      const outcome: Outcome<JobResult<typeof name>> = await threads.run(
+        userId,
+        async () => ({ name, input: await load() }),
+      );
+      if ("refusal" in outcome) throw fileError(outcome.refusal);
+      return outcome.result;
+    },
+    stop: threads.stop,
   };
 }
 

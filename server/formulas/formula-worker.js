@@ -3,4 +3,4 @@ import { register } from "tsx/esm/api";
 
 register();
 
-export const { typeset } = await import("./typeset.ts");
+export default (await import("./typeset.ts")).default;

@@ -54,7 +54,9 @@ const document = mathjax.document("", {
 });
 
 /** Null for a formula that is broken, too large, or uses a sign that the font lacks. */
-export async function typeset(formula: Formula): Promise<Drawing | null> {
+export default async function typeset(
+  formula: Formula,
+): Promise<Drawing | null> {
   const tex = prepareTex(formula.tex);
   if (tex === null) return null;
   try {

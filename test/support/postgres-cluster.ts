@@ -4,8 +4,8 @@ import { chown, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
 import { promisify } from "node:util";
+import { freePort } from "@/server/free-port";
 import { SetupError } from "@/server/setup-error";
-import { freePort } from "@/test/support/free-port";
 
 export interface PostgresCluster {
   url: string;

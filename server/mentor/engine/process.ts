@@ -1,7 +1,6 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
-import { type AddressInfo, createServer } from "node:net";
+import { freePort } from "@/server/free-port";
 import type { EngineFiles, Installation } from "@/server/mentor/engine/install";
 import type { Address } from "@/server/mentor/model/endpoint";
 
@@ -16,14 +15,6 @@ export interface Engine {
 const DEFAULT_SLOTS = 2;
 const DEFAULT_CONTEXT_TOKENS = 16_384;
 const KEPT_OUTPUT_LENGTH = 4000;
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  return port;
-}
 
 /**
  * A server that is killed outright runs no exit handler, and the engine would keep its gigabytes.

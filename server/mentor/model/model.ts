@@ -2,11 +2,11 @@ import { basename, join } from "node:path";
 import type { Logger } from "pino";
 import type { Database } from "@/server/database/database";
 import { perServer } from "@/server/feature";
+import { FairQueue } from "@/server/limits/fair-queue";
 import { type NamedRate, spend } from "@/server/limits/rate";
 import { localHost } from "@/server/mentor/engine/local-host";
 import { defaultPins } from "@/server/mentor/engine/pins";
 import { MentorError } from "@/server/mentor/failure";
-import { FairQueue } from "@/server/mentor/model/fair-queue";
 import {
   generate,
   type Prompt,
@@ -31,7 +31,12 @@ export const answerRate: NamedRate = {
 /** The one way to the model, for chat, advice and handwriting alike. */
 export class Model {
   private current: HostState = { status: "loading" };
-  private readonly queue = new FairQueue();
+  private readonly queue = new FairQueue(1, {
+    share: 0.5,
+    waitingPerStudent: 8,
+    waitingInAll: 2000,
+    busy: () => new MentorError("mentor_busy"),
+  });
   private readonly closing = new AbortController();
   private readonly calls = new Set<AbortController>();
   private hosting?: Promise<void>;

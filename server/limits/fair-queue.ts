@@ -1,7 +1,11 @@
-import { MentorError } from "@/server/mentor/failure";
-
-export const MAX_WAITING_PER_STUDENT = 8;
-const MAX_WAITING = 2000;
+export interface QueueLimits {
+  /** The part of the slots that one student may hold. */
+  share: number;
+  waitingPerStudent: number;
+  waitingInAll: number;
+  /** The refusal for work that would pass a limit. */
+  busy(): Error;
+}
 
 interface Line {
   running: number;
@@ -10,16 +14,17 @@ interface Line {
   servedAt: number;
 }
 
-/**
- * Shares the model's slots between students. They take turns, whatever each has asked for,
- * and none holds more than half of the slots.
- */
+/** Shares slots between students. They take turns, so one's pile of work does not hold up another's. */
 export class FairQueue {
   private readonly lines = new Map<string, Line>();
-  private slots = 1;
   private running = 0;
   private waiting = 0;
   private turn = 0;
+
+  constructor(
+    private slots: number,
+    private readonly limits: QueueLimits,
+  ) {}
 
   resize(slots: number): void {
     this.slots = slots;
@@ -39,10 +44,10 @@ export class FairQueue {
       servedAt: this.turn - 0.5,
     };
     if (
-      line.waiting.length >= MAX_WAITING_PER_STUDENT ||
-      this.waiting >= MAX_WAITING
+      line.waiting.length >= this.limits.waitingPerStudent ||
+      this.waiting >= this.limits.waitingInAll
     ) {
-      throw new MentorError("mentor_busy");
+      throw this.limits.busy();
     }
     this.lines.set(studentId, line);
     const admitted = await this.awaitTurn(line, signal);
@@ -92,7 +97,7 @@ export class FairQueue {
   }
 
   private nextLine(): Line | undefined {
-    const share = Math.max(1, Math.floor(this.slots / 2));
+    const share = Math.max(1, Math.floor(this.slots * this.limits.share));
     let next: Line | undefined;
     for (const line of this.lines.values()) {
       if (line.waiting.length === 0 || line.running >= share) continue;
