@@ -103,6 +103,7 @@ test.runIf(postgresUrl)(
   "an account is deleted even while its records are being written",
   async () => {
     const student = await server.student();
+    await student.call(syncRoutes.push, { body: { records: [] } });
     const waitingForLock = async () =>
       (
         await server.db.execute(
