@@ -48,7 +48,7 @@ async function copyTable(
 }
 
 /** Copies all or nothing, and gives the number of accounts. */
-export function copyDatabase(from: Database, to: Database): Promise<number> {
+function copyDatabase(from: Database, to: Database): Promise<number> {
   return to.transaction(async (target) => {
     if ((await target.$count(users)) > 0)
       throw new SetupError(

@@ -36,7 +36,7 @@ function parse(json: string): z.infer<typeof readingSchema> | null {
 }
 
 /** The lowest probability within the JSON's values. The keys are forced, so theirs mean nothing. */
-export function confidenceOf({ tokens }: Completion): number {
+function confidenceOf({ tokens }: Completion): number {
   let written = "";
   let lowest = 1;
   for (const { text, probability } of tokens) {

@@ -11,7 +11,7 @@ import { languageSchema } from "@/shared/text/language";
 export const roleSchema = z.enum(["student", "parent"]);
 export type Role = z.infer<typeof roleSchema>;
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   role: roleSchema.nullable(),

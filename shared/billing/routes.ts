@@ -10,7 +10,7 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export const storeNameSchema = z.enum(["apple", "google"]);
+const storeNameSchema = z.enum(["apple", "google"]);
 export type StoreName = z.infer<typeof storeNameSchema>;
 
 export const billingRoutes = {

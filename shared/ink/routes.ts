@@ -3,7 +3,7 @@ import { longList } from "@/shared/api/long-list";
 import type { Route } from "@/shared/api/route";
 
 export const MAX_INK_STROKES = 1000;
-export const MAX_INK_POINTS = 50_000;
+const MAX_INK_POINTS = 50_000;
 
 const coordinate = z.number().min(-1e6).max(1e6);
 

@@ -12,7 +12,7 @@ export const MAX_MESSAGE_LENGTH = 8000;
 export const MAX_TITLE_LENGTH = 80;
 
 /** What a follow-up chip asks for. */
-export const intentSchema = z.enum([
+const intentSchema = z.enum([
   "hint",
   "full_solution",
   "another_way",
@@ -78,7 +78,7 @@ export const questionSchema = z
 export type Question = z.infer<typeof questionSchema>;
 
 /** Why an answer is `failed`. */
-export const answerFailureSchema = z.enum([
+const answerFailureSchema = z.enum([
   "stopped",
   "answer_cut",
   "question_too_long",

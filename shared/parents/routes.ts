@@ -4,7 +4,7 @@ import { inviteCodeSchema } from "@/shared/parents/invite-code";
 import { reportSchema } from "@/shared/parents/report";
 import { recordIdSchema } from "@/shared/sync/envelope";
 
-export const parentLinkSchema = z.object({
+const parentLinkSchema = z.object({
   id: recordIdSchema,
   studentId: z.uuid(),
   parentId: z.uuid().nullable(),
@@ -15,7 +15,7 @@ export const parentLinkSchema = z.object({
 });
 export type ParentLink = z.infer<typeof parentLinkSchema>;
 
-export const followedStudentSchema = reportSchema.extend({
+const followedStudentSchema = reportSchema.extend({
   linkId: recordIdSchema,
   email: z.string(),
   syncedAt: z.iso.datetime().nullable(),

@@ -20,7 +20,7 @@ import { AppError } from "@/shared/api/error";
 import type { Question } from "@/shared/mentor/messages";
 
 export const MAX_TURNS_PER_THREAD = 500;
-export const MAX_THREADS = 10_000;
+const MAX_THREADS = 10_000;
 const PREVIEW_LENGTH = 120;
 
 type FiledQuestion = Question & Pick<Turn, "fileType" | "filePages">;

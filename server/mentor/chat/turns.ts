@@ -8,7 +8,7 @@ export type Turn = typeof chatTurns.$inferSelect;
 export type Outcome = NonNullable<Turn["outcome"]>;
 
 /** An answer that no server has renewed for this long died with its server. */
-export const ABANDONED_AFTER_SECONDS = 15;
+const ABANDONED_AFTER_SECONDS = 15;
 
 /** Null while the answer is being written. It goes by the database's clock, which all servers share. */
 export const currentOutcome = sql<Outcome | null>`coalesce(

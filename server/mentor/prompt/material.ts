@@ -24,7 +24,7 @@ const TAG_TOKENS = 30;
 const TEXT_SHARE = 0.6;
 
 /** The largest cap on each need that keeps their sum within `total`. */
-export function evenCap(needs: number[], total: number): number {
+function evenCap(needs: number[], total: number): number {
   let left = total;
   const ascending = [...needs].sort((a, b) => a - b);
   for (const [index, need] of ascending.entries()) {
