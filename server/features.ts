@@ -12,6 +12,7 @@ import { mentorFeature } from "@/server/mentor/handlers";
 import { mentorSettingsSchema } from "@/server/mentor/settings";
 import { mocksFeature } from "@/server/mocks/handlers";
 import { pagesFeature } from "@/server/pages/handlers";
+import { pageSettings } from "@/server/pages/settings";
 import { parentsFeature } from "@/server/parents/handlers";
 import { syncFeature } from "@/server/sync/handlers";
 
@@ -20,6 +21,7 @@ export const featureSettings = [
   billingSettings,
   mailSettings,
   mentorSettingsSchema,
+  pageSettings,
 ];
 
 export const productFeatures: FeatureFactory[] = [

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { files } from "@/drizzle/schema/files";
 import { type Context, perServer } from "@/server/feature";
 import { imageFile } from "@/server/files/new-file";
@@ -10,6 +9,7 @@ import {
 } from "@/server/files/store";
 import { createWorkers } from "@/server/files/workers";
 import { straightPageId } from "@/server/pages/file-ids";
+import { pageSettings } from "@/server/pages/settings";
 import { readSettings } from "@/server/settings";
 import { AppError } from "@/shared/api/error";
 import type { PageFindings } from "@/shared/pages/findings";
@@ -17,12 +17,8 @@ import { matchHeadings } from "@/shared/pages/heading";
 import type { PageReading } from "@/shared/pages/reading";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 
-const pageSettingsSchema = z.object({
-  PAGE_READERS: z.coerce.number().int().min(1).max(64).default(1),
-});
-
 export const pageWorkers = perServer(({ env }) =>
-  createWorkers(readSettings(pageSettingsSchema, env).PAGE_READERS),
+  createWorkers(readSettings(pageSettings, env).PAGE_READERS),
 );
 
 async function examine(

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import dayjs from "dayjs";
-import { and, eq, gt, lte, ne, or, type SQL } from "drizzle-orm";
+import { and, eq, gt, lte, or, type SQL } from "drizzle-orm";
 import { users } from "@/drizzle/schema/auth";
 import { parentLinks } from "@/drizzle/schema/parents";
 import type { Database } from "@/server/database/database";

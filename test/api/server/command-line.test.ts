@@ -35,6 +35,10 @@ test("--help lists the commands and settings, and --version the release", async 
 test.each([
   [{ PORT: "eighty" }, "Bad setting PORT: expected a port number"],
   [
+    { PAGE_READERS: "two" },
+    "Bad setting PAGE_READERS: expected a number of threads",
+  ],
+  [
     { DATABASE_URL: "mysql://root:hunter2@127.0.0.1" },
     "Bad setting DATABASE_URL: expected a postgres:// URL",
   ],
