@@ -40,6 +40,10 @@ export default defineConfig([
     },
   },
   {
+    files: ["**/*.cjs"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: ["test/**"],
     rules: {

@@ -1,17 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TopicActionsSheet } from "@/components/study/topic-actions-sheet";
+import { TopicExtras } from "@/components/study/topic-extras";
 import { TopicList } from "@/components/study/topic-list";
-import { Badge } from "@/components/ui/badge";
-import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Screen } from "@/components/ui/screen";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/components/ui/top-bar";
-import { Touchable } from "@/components/ui/touchable";
 import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useRecords } from "@/hooks/sync/use-records";
@@ -24,43 +21,23 @@ import type { Topic } from "@/shared/syllabus/types";
 
 export function TopicsScreen(): ReactElement {
   const { t } = useTranslation("study");
-  const navigation = useNavigation();
   const format = useFormat();
   const store = useStore();
   const profile = useProfile();
   const progress = useRecords("topicProgress");
   const mistakes = useMistakeSummary()?.openByTopic ?? {};
   const [opened, setOpened] = useState<Topic>();
+  const toggle = useCallback(
+    ({ id }: Topic, finished: boolean) =>
+      void store.write(finishWrites([id], finished)),
+    [store],
+  );
   if (!profile || !progress) return <LoadingScreen />;
 
   const { subjects, topics } = trackOf(profile);
   const finishedIds = finishedTopicIds(progress);
   const completion = completionOf(topics, finishedIds);
   const share = completion.percent / 100;
-
-  const besideTopic = (topic: Topic): ReactElement => {
-    const count = mistakes[topic.id] ?? 0;
-    return (
-      <>
-        {count > 0 && (
-          <Touchable
-            className="min-h-11 justify-center"
-            onPress={() =>
-              navigation.navigate("Mistakes", { topicId: topic.id })
-            }
-          >
-            <Badge tone="warning" label={t("topics.mistakes", { count })} />
-          </Touchable>
-        )}
-        <IconButton
-          icon="more-vert"
-          color="muted"
-          label={t("topics.more", { name: topic.name })}
-          onPress={() => setOpened(topic)}
-        />
-      </>
-    );
-  };
 
   return (
     <Screen
@@ -83,10 +60,14 @@ export function TopicsScreen(): ReactElement {
       <TopicList
         subjects={subjects}
         finishedIds={finishedIds}
-        onToggle={({ id }, finished) =>
-          void store.write(finishWrites([id], finished))
-        }
-        besideTopic={besideTopic}
+        onToggle={toggle}
+        besideTopic={(topic) => (
+          <TopicExtras
+            topic={topic}
+            openMistakes={mistakes[topic.id] ?? 0}
+            onMore={setOpened}
+          />
+        )}
       />
       {opened && (
         <TopicActionsSheet

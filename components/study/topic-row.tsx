@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -13,7 +13,7 @@ interface TopicRowProps {
   onToggle: (topic: Topic, finished: boolean) => void;
 }
 
-export function TopicRow({
+export const TopicRow = memo(function TopicRow({
   topic,
   isFinished,
   onToggle,
@@ -46,4 +46,4 @@ export function TopicRow({
       </View>
     </Touchable>
   );
-}
+});

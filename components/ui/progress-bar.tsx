@@ -27,8 +27,11 @@ export function ProgressBar({
       className="h-2 overflow-hidden rounded-full bg-border"
     >
       <View
-        className="h-full rounded-full web:transition-[width] web:duration-500 web:motion-reduce:transition-none"
-        style={{ width: `${percent}%`, backgroundColor: colors[color] }}
+        className="h-full rounded-full web:transition-transform web:duration-500 web:motion-reduce:transition-none"
+        style={{
+          transform: [{ translateX: `${percent - 100}%` }],
+          backgroundColor: colors[color],
+        }}
       />
     </View>
   );

@@ -17,12 +17,15 @@ export function usePlanState(): PlanState | undefined {
   const plans = useRecords("plan", weekStartOf(today));
   const tasks = useRecords("task", weekStartOf(today));
   const mistakeMinutes = useMistakeShare(today)?.minutes;
+  const ratios = useMemo(
+    () => profile && mocks && subjectRatios(profile.examType, mocks),
+    [profile, mocks],
+  );
 
   return useMemo(() => {
-    if (!profile || !progress || !logs || !mocks || !plans || !tasks)
+    if (!profile || !progress || !logs || !ratios || !plans || !tasks)
       return undefined;
     if (mistakeMinutes === undefined) return undefined;
-    const ratios = subjectRatios(profile.examType, mocks);
     return {
       today,
       profile,
@@ -33,5 +36,5 @@ export function usePlanState(): PlanState | undefined {
       plans,
       tasks,
     };
-  }, [today, profile, progress, logs, mocks, mistakeMinutes, plans, tasks]);
+  }, [today, profile, progress, logs, ratios, mistakeMinutes, plans, tasks]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { useMistakeShare } from "@/hooks/plan/use-mistake-share";
 import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useStore } from "@/hooks/sync/use-store";
@@ -16,7 +16,8 @@ const MOST_REBUILDS_FROM_ONE_BASIS = 2;
 /** Rebuilds the plan each day, and whenever something that it was built from changes. */
 export function usePlanUpkeep(): void {
   const store = useStore();
-  const state = usePlanState();
+  // The tick that changed the state is drawn first.
+  const state = useDeferredValue(usePlanState());
   const last = useRef({ basis: "", rebuilds: 0 });
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import { toBlob } from "@/lib/files/web-blob";
 import { accountDatabase } from "@/lib/store/web-database";
 
 /** Each object URL holds its picture in memory, so the least recently asked for are let go. */
-const LIVE_URLS = 1000;
+const LIVE_URLS = 200;
 
 export function openFileFolder(userId: string): FileFolder {
   const database = accountDatabase(userId);

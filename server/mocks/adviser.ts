@@ -10,7 +10,7 @@ import {
 } from "@/server/mocks/analyses";
 import { readRecord, readRecords } from "@/server/sync/read";
 import { AppError } from "@/shared/api/error";
-import { finishedTopicIds } from "@/shared/mocks/weakness";
+import { finishedTopicIds } from "@/shared/study/progress";
 import { PROFILE_ID } from "@/shared/study/records";
 import type { Stored } from "@/shared/sync/kinds";
 import type { Language } from "@/shared/text/language";

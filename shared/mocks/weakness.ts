@@ -1,6 +1,5 @@
 import { netScore, questionsIn } from "@/shared/mocks/net";
 import type { MockExam, MockSection } from "@/shared/mocks/records";
-import type { TopicProgress } from "@/shared/study/records";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import { examOf, findPart, findSection } from "@/shared/syllabus/syllabus";
 import type { Subject, Topic, Track } from "@/shared/syllabus/types";
@@ -95,12 +94,4 @@ export function weakSubjects(
         )
         .slice(0, TOPICS_NAMED),
     }));
-}
-
-export function finishedTopicIds(
-  progress: readonly TopicProgress[],
-): Set<string> {
-  return new Set(
-    progress.filter(({ finished }) => finished).map(({ topicId }) => topicId),
-  );
 }

@@ -1,10 +1,7 @@
 import { z } from "zod";
 import type { MockExam } from "@/shared/mocks/records";
-import {
-  finishedTopicIds,
-  subjectRatios,
-  weakSubjects,
-} from "@/shared/mocks/weakness";
+import { subjectRatios, weakSubjects } from "@/shared/mocks/weakness";
+import { finishedTopicIds } from "@/shared/study/progress";
 import type { Profile, StudyLog, TopicProgress } from "@/shared/study/records";
 import { streakOf } from "@/shared/study/streak";
 import { weekTotals } from "@/shared/study/totals";

@@ -7,8 +7,12 @@ const ONLY_THE_RETEST = `
   body > :not(#${ID}) { display: none !important }
 }`;
 
+/** A copy, because a file's address lasts only until many others have been asked for. */
 export async function printableUri(uri: string): Promise<string> {
-  return uri;
+  const reader = new FileReader();
+  reader.readAsDataURL(await (await fetch(uri)).blob());
+  await new Promise((resolve) => (reader.onloadend = resolve));
+  return reader.result as string;
 }
 
 /** Opens the browser's print dialog, which also saves a PDF. Phone browsers cannot print a frame alone. */
