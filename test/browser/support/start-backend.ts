@@ -19,12 +19,12 @@ export async function serveWebBuild(outDir: string) {
   const model = await startScriptedModel({});
   process.env.MENTOR_URL = model.url;
   process.env.MEMBERSHIP_SECRET = `whsec_${randomBytes(32).toString("base64")}`;
-  const { DATABASE_URL: _neverTheOperators, ...env } = process.env;
+
   const server = spawn(
     process.execPath,
     ["--import", "tsx", "dev/serve.ts", outDir],
     {
-      env: { ...env, PORT: "0" },
+      env: { ...process.env, DATABASE_URL: undefined, PORT: "0" },
       stdio: ["ignore", "pipe", "inherit"],
     },
   );

@@ -75,12 +75,10 @@ test("whatever is read, labels stay within their range", () => {
 /** "?" could not be read, and "81~" was read without confidence. */
 function mend(read: string): (number | null)[] {
   return mendNumbers(
-    read
-      .split(" ")
-      .map((word) => ({
-        value: parseInt(word) || null,
-        isClear: /^\d+$/.test(word),
-      })),
+    read.split(" ").map((word) => ({
+      value: parseInt(word) || null,
+      isClear: /^\d+$/.test(word),
+    })),
   );
 }
 
