@@ -9,6 +9,7 @@ export async function bundleServer(outdir: string): Promise<void> {
       cli: "server/cli.ts",
       worker: "server/files/jobs.ts",
       "formula-worker": "server/formulas/typeset.ts",
+      "reply-worker": "server/mentor/model/read-replies.ts",
     },
     outdir,
     bundle: true,

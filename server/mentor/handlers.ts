@@ -40,7 +40,8 @@ export function mentorFeature(context: Context): Feature {
   return {
     handlers: [
       implement(routes.state, async ({ user }) => {
-        // The app asks as a chat opens, so this slow count is ready before the first question.
+        // The app asks as a chat opens, so the thread and this slow count are ready before the first question.
+        mentor.replies.start();
         await mentor.students.openMistakes(user.id);
         return model.state();
       }),
@@ -97,6 +98,7 @@ export function mentorFeature(context: Context): Feature {
       await Promise.all([answers.close(), model.stop()]);
       streams.close();
     },
+    close: () => mentor.replies.stop(),
     health: () => ({ mentor: model.state() }),
   };
 }

@@ -2,7 +2,7 @@ import { and, isNull } from "drizzle-orm";
 import type { Logger } from "pino";
 import { chatTurns } from "@/drizzle/schema/mentor";
 import type { Database } from "@/server/database/database";
-import { Run } from "@/server/mentor/chat/run";
+import { type Progress, Run } from "@/server/mentor/chat/run";
 import { saveRuns } from "@/server/mentor/chat/save-runs";
 import {
   findTurn,
@@ -15,11 +15,6 @@ import { pause } from "@/server/mentor/model/host";
 
 const SAVE_EVERY_MS = 1000;
 const POLL_EVERY_MS = 500;
-
-export interface Progress {
-  text: string;
-  outcome: Outcome | null;
-}
 
 /** Writes answers apart from any connection, and saves them as they grow. */
 export class Answers {
@@ -48,19 +43,8 @@ export class Answers {
   }
 
   /** The answer so far, again and again until it has an outcome, whichever server writes it. */
-  async *follow(turn: Turn, signal: AbortSignal): AsyncGenerator<Progress> {
-    const run = this.runs.get(turn.runId);
-    let progress: Progress = run
-      ? { text: run.text, outcome: null }
-      : { text: turn.answer, outcome: turn.outcome };
-    while (progress.outcome || !signal.aborted) {
-      const changed = run?.changed(signal);
-      yield progress;
-      if (progress.outcome) return;
-      await (changed ?? pause(POLL_EVERY_MS, signal));
-      if (run) progress = { text: run.text, outcome: run.settledAs };
-      else if (!signal.aborted) progress = await this.savedProgress(turn);
-    }
+  follow(turn: Turn, signal: AbortSignal): AsyncGenerator<Progress> {
+    return this.runs.get(turn.runId)?.follow(signal) ?? this.poll(turn, signal);
   }
 
   async stop(turn: Turn): Promise<void> {
@@ -77,6 +61,20 @@ export class Answers {
     await Promise.all(
       [...this.runs.values()].map((run) => this.end(run, "answer_cut")),
     );
+  }
+
+  private async *poll(
+    turn: Turn,
+    signal: AbortSignal,
+  ): AsyncGenerator<Progress> {
+    let progress: Progress = { text: turn.answer, outcome: turn.outcome };
+    while (!progress.outcome) {
+      yield progress;
+      await pause(POLL_EVERY_MS, signal);
+      if (signal.aborted) return;
+      progress = await this.savedProgress(turn);
+    }
+    yield progress;
   }
 
   private async savedProgress({ userId, id, runId }: Turn): Promise<Progress> {

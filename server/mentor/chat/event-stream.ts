@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { Response } from "express";
 import type { Answers } from "@/server/mentor/chat/answers";
 import type { Outcome, Turn } from "@/server/mentor/chat/turns";
@@ -7,8 +6,6 @@ import { type AnswerEvent, answerIdOf } from "@/shared/mentor/messages";
 
 /** The app takes 10 seconds of silence for a lost connection. */
 const PING_EVERY_MS = 3000;
-/** After the first, tokens go out in batches: each chunk costs a write here and a render on the phone. */
-const CHUNK_EVERY_MS = 150;
 
 function lastEvent(turn: Turn, outcome: Outcome): AnswerEvent {
   return outcome === "done"
@@ -51,7 +48,6 @@ export class EventStreams {
         sentLength += news.length;
         if (news) emit({ event: "chunk", data: { text: news } });
         if (outcome) emit(lastEvent(turn, outcome));
-        else if (news) await sleep(CHUNK_EVERY_MS);
       }
       res.end();
     } finally {

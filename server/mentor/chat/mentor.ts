@@ -8,8 +8,9 @@ import {
 import { titleOfAnswer } from "@/server/mentor/chat/titles";
 import { readTurns } from "@/server/mentor/chat/turns";
 import { MentorError } from "@/server/mentor/failure";
-import { generate, type TunedEndpoint } from "@/server/mentor/model/generate";
+import type { TunedEndpoint } from "@/server/mentor/model/generate";
 import { mentorModel, type Model } from "@/server/mentor/model/model";
+import { ReplyThread } from "@/server/mentor/model/reply-thread";
 import { Attachments } from "@/server/mentor/prompt/attachments";
 import { exchangesOf } from "@/server/mentor/prompt/exchanges";
 import { type Exchange, fitThread } from "@/server/mentor/prompt/fit";
@@ -27,6 +28,7 @@ const ROOM_SHARES = [1, 0.6, 0.35];
 /** Writes the answer to one question. */
 export class Mentor {
   readonly students: Students;
+  readonly replies = new ReplyThread();
   private readonly db: Database;
   private readonly model: Model;
   private readonly attachments: Attachments;
@@ -119,8 +121,11 @@ export class Mentor {
         content: instructionsFor(run.turn.language),
       });
       try {
-        await generate(endpoint, { messages, maxTokens }, signal, (text) =>
-          run.write(text),
+        await this.replies.stream(
+          endpoint,
+          { messages, maxTokens },
+          signal,
+          (text) => run.write(text),
         );
         return;
       } catch (error) {

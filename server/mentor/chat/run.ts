@@ -1,5 +1,9 @@
-import { EventEmitter, once } from "node:events";
 import type { Outcome, Turn } from "@/server/mentor/chat/turns";
+
+export interface Progress {
+  text: string;
+  outcome: Outcome | null;
+}
 
 /** An answer that this server is writing. */
 export class Run {
@@ -12,22 +16,41 @@ export class Run {
   /** Set once the database has the last word on this run. */
   settledAs: Outcome | null = null;
   readonly cancel = new AbortController();
-  private readonly events = new EventEmitter().setMaxListeners(0);
+  private readonly followers = new Set<() => void>();
 
   constructor(readonly turn: Turn) {}
 
   write(text: string): void {
     this.text += text;
-    this.events.emit("change");
+    this.announce();
   }
 
   settle(outcome: Outcome): void {
     this.settledAs = outcome;
-    this.events.emit("change");
+    this.announce();
   }
 
-  /** Resolves at the next change, or when the signal fires. */
-  async changed(signal?: AbortSignal): Promise<void> {
-    await once(this.events, "change", { signal }).catch(() => {});
+  /** The answer now and after each change, until it is settled or the signal fires. */
+  async *follow(signal: AbortSignal): AsyncGenerator<Progress> {
+    let resume = (): void => {};
+    const wake = (): void => resume();
+    this.followers.add(wake);
+    signal.addEventListener("abort", wake);
+    try {
+      while (!this.settledAs) {
+        if (signal.aborted) return;
+        const changed = new Promise<void>((resolve) => (resume = resolve));
+        yield { text: this.text, outcome: null };
+        await changed;
+      }
+      yield { text: this.text, outcome: this.settledAs };
+    } finally {
+      this.followers.delete(wake);
+      signal.removeEventListener("abort", wake);
+    }
+  }
+
+  private announce(): void {
+    for (const wake of this.followers) wake();
   }
 }

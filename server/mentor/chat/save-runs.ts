@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { type Param, sql } from "drizzle-orm";
 import { chatTurns } from "@/drizzle/schema/mentor";
 import type { Database } from "@/server/database/database";
 import type { Run } from "@/server/mentor/chat/run";
@@ -8,6 +8,10 @@ export type RunSnapshot = Pick<
   "turn" | "text" | "facts" | "outcome" | "savedLength"
 >;
 
+function hasGrown({ text, savedLength }: RunSnapshot): boolean {
+  return text.length > savedLength;
+}
+
 /**
  * Saves and renews all of a server's answers in one statement, and gives the ids of the runs saved.
  * The others were stopped, replaced or deleted meanwhile, perhaps through another server.
@@ -16,21 +20,22 @@ export async function saveRuns(
   db: Database,
   runs: RunSnapshot[],
 ): Promise<Set<string>> {
-  const values = runs.map(({ turn, text, facts, outcome, savedLength }) => {
-    const hasGrown = text.length > savedLength;
-    return sql`(
-      ${turn.userId}::uuid, ${turn.id}::uuid, ${turn.runId}::uuid,
-      ${hasGrown ? text : null}::text, ${hasGrown ? facts : null}::text, ${outcome}::text
-    )`;
-  });
+  const column = (pick: (run: RunSnapshot) => string | null): Param =>
+    sql.param(runs.map(pick));
   const { rows } = await db.execute<{ run_id: string }>(sql`
     update ${chatTurns} as turn
     set answer = coalesce(run.answer, turn.answer),
       facts = coalesce(run.facts, turn.facts),
       outcome = run.outcome,
       alive_at = now()
-    from (values ${sql.join(values, sql`, `)})
-      as run (user_id, id, run_id, answer, facts, outcome)
+    from unnest(
+      ${column(({ turn }) => turn.userId)}::uuid[],
+      ${column(({ turn }) => turn.id)}::uuid[],
+      ${column(({ turn }) => turn.runId)}::uuid[],
+      ${column((run) => (hasGrown(run) ? run.text : null))}::text[],
+      ${column((run) => (hasGrown(run) ? run.facts : null))}::text[],
+      ${column(({ outcome }) => outcome)}::text[]
+    ) as run (user_id, id, run_id, answer, facts, outcome)
     where (turn.user_id, turn.id, turn.run_id) = (run.user_id, run.id, run.run_id)
       and turn.outcome is null
     returning turn.run_id

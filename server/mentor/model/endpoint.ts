@@ -5,7 +5,8 @@ import { SetupError } from "@/server/setup-error";
 
 /** A model server that has answered, and what it can do. */
 export interface Endpoint {
-  client: OpenAI;
+  url: string;
+  apiKey: string;
   model: string;
   /** null where the server does not say. */
   vision: boolean | null;
@@ -42,6 +43,20 @@ const llamaPropsSchema = z.object({
   default_generation_settings: z.object({ n_ctx: z.number() }),
 });
 
+export function clientFor({
+  url,
+  apiKey,
+}: Pick<Endpoint, "url" | "apiKey">): OpenAI {
+  return new OpenAI({
+    baseURL: url,
+    apiKey,
+    organization: null,
+    project: null,
+    maxRetries: 0,
+    logLevel: "off",
+  });
+}
+
 /** The client never takes its listener off a signal, so it is not given a long-lived one. */
 async function probe(
   client: OpenAI,
@@ -60,14 +75,7 @@ export async function connect(
   { url, apiKey = "none", ...stated }: Address,
   signal: AbortSignal,
 ): Promise<Endpoint> {
-  const client = new OpenAI({
-    baseURL: url,
-    apiKey,
-    organization: null,
-    project: null,
-    maxRetries: 0,
-    logLevel: "off",
-  });
+  const client = clientFor({ url, apiKey });
   const { data } = modelListSchema.parse(
     await probe(client, "/models", signal),
   );
@@ -93,7 +101,8 @@ export async function connect(
     );
   }
   return {
-    client,
+    url,
+    apiKey,
     model: model.id,
     vision: props?.modalities.vision ?? null,
     contextTokens:

@@ -5,7 +5,7 @@ import type {
   ChatCompletionMessageParam,
 } from "openai/resources/chat/completions";
 import { MentorError } from "@/server/mentor/failure";
-import type { Endpoint } from "@/server/mentor/model/endpoint";
+import { clientFor, type Endpoint } from "@/server/mentor/model/endpoint";
 import type { AnswerFailure } from "@/shared/mentor/messages";
 
 /** An endpoint, with the operator's choices for its replies. */
@@ -87,7 +87,7 @@ export async function generate(
   const silenceTimer = setTimeout(() => request.abort(), MAX_SILENCE_MS);
   let finishReason: string | undefined;
   try {
-    const stream = await endpoint.client.chat.completions.create(
+    const stream = await clientFor(endpoint).chat.completions.create(
       requestFor(endpoint, prompt),
       { signal: AbortSignal.any([signal, request.signal]) },
     );
