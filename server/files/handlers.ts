@@ -25,6 +25,9 @@ const formSchema = z.object({ id: fileIdSchema.default(randomUUID) });
 /** A month offline, at 15 pages and 25 crops a day, still goes up in one sitting. */
 const uploadRate = { max: 2000, minutes: 60 };
 
+/** Three times a whole year of that. */
+const downloadRate = { max: 45_000, minutes: 60 };
+
 async function storeUpload(
   context: Context,
   userId: string,
@@ -66,14 +69,18 @@ export function filesFeature(context: Context): Feature {
           }),
         { rate: uploadRate },
       ),
-      implement(fileRoutes.download, async ({ user, params, res }) => {
-        const { type, content } = await readFileContent(
-          context.db,
-          user.id,
-          params.id,
-        );
-        sendInert(res, type, content);
-      }),
+      implement(
+        fileRoutes.download,
+        async ({ user, params, res }) => {
+          const { type, content } = await readFileContent(
+            context.db,
+            user.id,
+            params.id,
+          );
+          sendInert(res, type, content);
+        },
+        { localRate: downloadRate },
+      ),
     ],
     sweep: (now) => sweepFiles(context.db, now),
     close: () => fileWorkers(context).stop(),

@@ -13,6 +13,8 @@ export type Call<R extends Route> = RouteRequest<R> & {
 export interface Limits {
   /** Per account, or per network address on a route that is open to anyone. */
   rate?: Rate;
+  /** The same, but counted in each server's memory. */
+  localRate?: Rate;
   /** The largest JSON body. The default is 64 kB. */
   bodyBytes?: number;
 }

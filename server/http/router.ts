@@ -4,6 +4,7 @@ import type { z } from "zod";
 import type { Database } from "@/server/database/database";
 import { admit } from "@/server/http/access";
 import type { Handler } from "@/server/http/implement";
+import { localCounter } from "@/server/limits/local-rate";
 import { networkOf } from "@/server/limits/network";
 import { spend } from "@/server/limits/rate";
 import { AppError } from "@/shared/api/error";
@@ -29,6 +30,7 @@ function serve(
 ): RequestHandler {
   const name = `${route.method} ${route.path}`;
   const bodySchema = route.consumes ? undefined : route.body;
+  const spendLocally = limits.localRate && localCounter(limits.localRate);
   // Any content type is read as JSON: sessions are bearer tokens, so a forged form gains nothing.
   const readJson = promisify(
     express.json({
@@ -41,6 +43,7 @@ function serve(
     res.setHeader("Cache-Control", "no-store");
     // The body is read last, so a caller who is turned away costs no memory.
     const user = await admit(db, route.access, req);
+    spendLocally?.(user?.id ?? networkOf(req), Date.now());
     if (limits.rate) {
       await spend(
         db,

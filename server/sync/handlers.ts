@@ -11,6 +11,9 @@ import { pushRecords } from "@/server/sync/push";
 import { syncLimits } from "@/shared/sync/envelope";
 import { syncRoutes } from "@/shared/sync/routes";
 
+/** A heavy year goes up, or comes down, in a few hundred calls. */
+const localRate = { max: 5000, minutes: 10 };
+
 export function syncFeature({ db }: Context): Feature {
   return {
     handlers: [
@@ -18,10 +21,12 @@ export function syncFeature({ db }: Context): Feature {
         syncRoutes.push,
         ({ user, body }) =>
           pushRecords(db, user.id, Date.now(), () => body.records),
-        { bodyBytes: syncLimits.pushBytes },
+        { bodyBytes: syncLimits.pushBytes, localRate },
       ),
-      implement(syncRoutes.pull, ({ user, query }) =>
-        pullRecords(db, user.id, query, Date.now()),
+      implement(
+        syncRoutes.pull,
+        ({ user, query }) => pullRecords(db, user.id, query, Date.now()),
+        { localRate },
       ),
       ...studyHandlers(db),
       ...mockExamHandlers(db),
