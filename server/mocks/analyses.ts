@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
+import { and, eq, inArray, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
 import { analyses } from "@/drizzle/schema/mocks";
 import type { Database } from "@/server/database/database";
 import type { Analysis } from "@/shared/mocks/routes";
@@ -74,6 +74,17 @@ export async function claimAttempt(
     })
     .returning();
   return claimed.length > 0;
+}
+
+export async function dropAnalyses(
+  db: Database,
+  userId: string,
+  mockIds: string[],
+): Promise<void> {
+  if (mockIds.length === 0) return;
+  await db
+    .delete(analyses)
+    .where(and(eq(analyses.userId, userId), inArray(analyses.mockId, mockIds)));
 }
 
 export async function finishAttempt(

@@ -1,18 +1,15 @@
 import { sql } from "drizzle-orm";
 import { recordHeads, records } from "@/drizzle/schema/sync";
 import type { Database } from "@/server/database/database";
-import { judge, type Row } from "@/server/sync/judge";
+import { dropAnalyses } from "@/server/mocks/analyses";
+import { type Held, nameOf, rivalsOf } from "@/server/sync/held";
+import { judge } from "@/server/sync/judge";
 import { missingFiles } from "@/server/sync/missing-files";
 import type { Envelope } from "@/shared/sync/envelope";
 import type { PushReply } from "@/shared/sync/routes";
 
-type Head = typeof recordHeads.$inferSelect;
-type Named = Pick<Envelope, "kind" | "id">;
-type NewRow = Row & { revision: number; fileIds: string[] | null };
-
-export function nameOf({ kind, id }: Named): string {
-  return `${kind}/${id}`;
-}
+type Head = Omit<typeof recordHeads.$inferSelect, "syncedAt">;
+type NewRow = Held & { revision: number };
 
 /**
  * The one way records are written. `prepare` runs under the account's lock,
@@ -27,7 +24,7 @@ export function pushRecords(
   return db.transaction(async (tx) => {
     const before = await lockHead(tx, userId, new Date(now));
     const pushed = await prepare(tx);
-    const current = await currentRows(tx, userId, pushed);
+    const current = await rivalsOf(tx, userId, pushed);
     // Never below the clock, so that a server restored from a backup gives out no revision twice.
     const head = { ...before, revision: Math.max(before.revision, now) };
     const changed = new Map<string, NewRow>();
@@ -50,13 +47,14 @@ export function pushRecords(
         changed.set(name, {
           ...change.row,
           revision: head.revision,
-          fileIds: fileIds.length > 0 ? fileIds : null,
         });
       }
       return outcome;
     });
 
-    if (changed.size > 0) await save(tx, head, [...changed.values()]);
+    const rows = [...changed.values()];
+    if (rows.length > 0) await save(tx, head, rows);
+    await dropAnalyses(tx, userId, deletedMockIds(rows));
     return {
       outcomes,
       missingFileIds: await missingFiles(tx, userId, [...namedFiles]),
@@ -67,37 +65,22 @@ export function pushRecords(
   });
 }
 
+function deletedMockIds(rows: NewRow[]): string[] {
+  return rows
+    .filter(({ kind, fields }) => kind === "mockExam" && !fields)
+    .map(({ id }) => id);
+}
+
 async function lockHead(
   tx: Database,
   userId: string,
   syncedAt: Date,
 ): Promise<Head> {
-  const [head] = await tx
-    .insert(recordHeads)
-    .values({ userId, syncedAt })
-    .onConflictDoUpdate({ target: recordHeads.userId, set: { syncedAt } })
-    .returning();
-  return head!;
-}
-
-/** The stored rows of these records, tombstones included, by `nameOf`. */
-export async function currentRows(
-  tx: Database,
-  userId: string,
-  pushed: Named[],
-): Promise<Map<string, Row>> {
-  const names = JSON.stringify(pushed.map(({ kind, id }) => ({ kind, id })));
-  // The limit makes it one index look-up a record, however the planner misjudges a large account.
-  const { rows } = await tx.execute<{ row: Row }>(sql`
-    select to_json(found) as row
-    from json_to_recordset(${names}::text::json) as pushed (kind text, id text),
-    lateral (
-      select kind, id, updated_at as "updatedAt", write_id as "writeId", fields
-      from ${records}
-      where user_id = ${userId} and kind = pushed.kind and id = pushed.id
-      limit 1
-    ) as found`);
-  return new Map(rows.map(({ row }) => [nameOf(row), row]));
+  const { rows } = await tx.execute<Head>(sql`
+    insert into ${recordHeads} (user_id, synced_at) values (${userId}, ${syncedAt.toISOString()})
+    on conflict (user_id) do update set synced_at = excluded.synced_at
+    returning user_id as "userId", revision::float8, stored_bytes::float8 as "storedBytes"`);
+  return rows[0]!;
 }
 
 /** The rows travel as one parameter, so the statement does not grow with the batch. */

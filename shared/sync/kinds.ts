@@ -14,6 +14,7 @@ export const kinds = {
 };
 
 export type Kind = keyof typeof kinds;
+export type KindSchema = (typeof kinds)[Kind];
 export type Fields<K extends Kind> = z.output<(typeof kinds)[K]>;
 /** As `Fields`, but a field that has a default may be left out. */
 export type NewFields<K extends Kind> = z.input<(typeof kinds)[K]>;
@@ -31,11 +32,12 @@ export function isKind(name: string): name is Kind {
 export function checkFields(
   kind: string,
   fields: unknown,
+  compile = (schema: KindSchema): KindSchema => schema,
 ): Record<string, unknown> {
   if (!isKind(kind)) {
     throw new AppError(400, "unknown_kind", `There is no kind "${kind}".`);
   }
-  const result = kinds[kind].safeParse(fields);
+  const result = compile(kinds[kind]).safeParse(fields);
   if (!result.success) {
     const problems = z.prettifyError(result.error);
     throw new AppError(400, "invalid_input", `Invalid ${kind}: ${problems}`);

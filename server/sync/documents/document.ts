@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Database } from "@/server/database/database";
 import { type Handler, implement } from "@/server/http/implement";
-import { currentRows, nameOf, pushRecords } from "@/server/sync/push";
+import { currentRows, nameOf } from "@/server/sync/held";
+import { pushRecords } from "@/server/sync/push";
 import { readRecord } from "@/server/sync/read";
 import { AppError } from "@/shared/api/error";
 import { fileError } from "@/shared/files/errors";

@@ -1,5 +1,7 @@
+import { eq } from "drizzle-orm";
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
+import { analyses } from "@/drizzle/schema/mocks";
 import { ANALYSIS_LIMIT_MS, analysisOf } from "@/server/mocks/analyses";
 import { mockRoutes } from "@/shared/mocks/routes";
 import { httpTransport, memoryAccount } from "@/test/support/device";
@@ -102,4 +104,21 @@ test("advice that nobody finishes does not stay pending", async () => {
       later,
     ),
   ).toMatchObject({ analysisStatus: "failed" });
+});
+
+test("deleting a mock deletes its advice, and nobody else's", async () => {
+  await model.script({ match: "Exam: LGS", text: "Fen'e ağırlık ver." });
+  const owner = await studentWithMock("LGS", "lgs.sinav.fen");
+  const classmate = await studentWithMock("LGS", "lgs.sinav.fen");
+  for (const { student, eventually } of [owner, classmate]) {
+    await student.call(mockRoutes.analyse, input);
+    await eventually().toMatchObject({ analysisStatus: "done" });
+  }
+
+  await owner.device.store.remove("mockExam", "mock");
+  await owner.device.sync.run();
+  const stored = ({ student }: typeof owner) =>
+    server.db.$count(analyses, eq(analyses.userId, student.user.id));
+  expect(await stored(owner)).toBe(0);
+  expect(await stored(classmate)).toBe(1);
 });

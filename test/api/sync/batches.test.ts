@@ -194,3 +194,21 @@ test("the server reads a kind or one group of it, without what was deleted", asy
     await readRecords(server.db, user.id, "mistakeItem", "p_1"),
   ).toMatchObject([{ id: "p_1~a", note: "kept", updatedAt: 1000 }]);
 });
+
+test("a push that loses to one large record 500 times gets a small reply", async () => {
+  const { push } = await student();
+  const ink = { kind: "inkBatch", id: "page~1", writeId: "a" };
+  const large = await push([
+    { ...ink, updatedAt: 2000, fields: sampleInk(350) },
+  ]);
+  expect(large.outcomes).toEqual([{ status: "saved" }]);
+
+  const reply = await push(
+    Array(syncLimits.pushRecords).fill({
+      ...ink,
+      updatedAt: 1000,
+      fields: null,
+    }),
+  );
+  expect(JSON.stringify(reply).length).toBeLessThan(syncLimits.pushBytes);
+});

@@ -236,3 +236,39 @@ test("a server restored from a backup gets the later work back from a device", a
     "before the backup",
   ]);
 });
+
+test("a device whose deletions lost to more large records than fit one reply still gets them all", async () => {
+  const student = await server.student();
+  const ids = Array.from({ length: 12 }, (_, place) => `page~${place}`);
+  const phone = await signedIn(student);
+  for (const id of ids) await phone.store.put("inkBatch", id, sampleInk());
+  await phone.sync.run();
+
+  const transport = httpTransport(student);
+  const statuses = new Set<string>();
+  const tablet = await signedIn(student, {
+    transport: {
+      ...transport,
+      async push(batch) {
+        const updatedAt = Date.now() + 1000;
+        for (const record of batch) {
+          await transport.push([
+            { ...record, updatedAt, fields: sampleInk(350) },
+          ]);
+        }
+        const reply = await transport.push(batch);
+        for (const { status } of reply.outcomes) statuses.add(status);
+        return reply;
+      },
+    },
+  });
+  for (const id of ids) await tablet.store.remove("inkBatch", id);
+  await tablet.sync.run();
+  await tablet.sync.run();
+
+  expect([...statuses]).toEqual(["stale", "refused"]);
+  const batches = await tablet.store.list("inkBatch", "page");
+  expect(batches.map(({ strokes }) => strokes.length)).toEqual(
+    ids.map(() => 350),
+  );
+});
