@@ -98,7 +98,7 @@ test("language, theme and the reminder are kept over a reload", async ({
 
   await expect(page.getByText("BİLDİRİMLER")).toBeVisible();
   await expect(page.locator("html")).toHaveCSS("color-scheme", "dark");
-  const reminders = () => page.evaluate("scheduledReminders");
+  const reminders = () => page.evaluate("globalThis.scheduledReminders");
   await expect
     .poll(reminders)
     .toEqual([

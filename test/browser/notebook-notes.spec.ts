@@ -60,6 +60,8 @@ test("a note opens within the screen with its formula typeset, moves under a fin
     await expect
       .poll(async () => (await pointIn(note)).y)
       .toBeCloseTo(from.y + y, 0);
+    // A finger lifted at speed is a fling, and Chromium spends the next tap on stopping it.
+    await page.waitForTimeout(300);
     await touch("touchEnd");
   }
 

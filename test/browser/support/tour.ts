@@ -5,6 +5,7 @@ import * as en from "@/locales/en";
 import * as tr from "@/locales/tr";
 import { authRoutes } from "@/shared/auth/routes";
 import { mentorRoutes } from "@/shared/mentor/routes";
+import type { Kind } from "@/shared/sync/kinds";
 import { httpTransport, memoryAccount } from "@/test/support/device";
 import {
   createAccount,
@@ -41,9 +42,9 @@ export async function* tour(page: Page, language: "tr" | "en") {
   const client = createApiClient(serverUrl(), elif.token);
   const device = memoryAccount({ transport: httpTransport(client) });
   await device.sync.run();
-  const idOf = async (kind) => (await device.store.list(kind)).at(-1).id;
+  const idOf = async (kind: Kind) => (await device.store.list(kind)).at(-1)!.id;
   const [mock, mistake, paper] = await Promise.all(
-    ["mockExam", "mistakeItem", "notebookPage"].map(idOf),
+    (["mockExam", "mistakeItem", "notebookPage"] as const).map(idOf),
   );
   const [thread] = await client.call(mentorRoutes.threads);
 
@@ -79,7 +80,7 @@ export async function* tour(page: Page, language: "tr" | "en") {
     exam: "exam",
     threads: "mentor",
     "new-chat": "chat",
-    chat: `chat/${thread.id}`,
+    chat: `chat/${thread!.id}`,
     mistakes: "notebook",
     pages: "notebook?show=pages",
     page: `pages/${paper}`,
