@@ -47,7 +47,7 @@ export const settingsSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, "expected a postgres:// URL")
     .optional(),
-  DATABASE_POOL: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL: z.coerce.number().int().min(2).default(20),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"])
     .default("info"),
