@@ -26,5 +26,4 @@ export { ParentProfileScreen } from "@/app/account/parent-profile-screen";
 export { PaywallScreen } from "@/app/account/paywall-screen";
 export { PrivacyScreen } from "@/app/account/legal-screen";
 export { TermsScreen } from "@/app/account/legal-screen";
-export { FirstSyncScreen } from "@/app/account/first-sync-screen";
 export { BackgroundWork } from "@/app/navigation/background-work";

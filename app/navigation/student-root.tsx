@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
+import { FirstSyncScreen } from "@/app/account/first-sync-screen";
 import { accountScreens } from "@/app/account/screens";
 import { mentorScreens } from "@/app/mentor/screens";
 import { mistakeScreens } from "@/app/mistakes/screens";
 import { mockScreens } from "@/app/mocks/screens";
 import { Flow } from "@/app/navigation/flow";
-import { later, lazyScreen } from "@/app/navigation/screen-table";
+import { later } from "@/app/navigation/screen-table";
 import { tabScreens } from "@/app/navigation/tabs";
 import { notebookScreens } from "@/app/notebook/screens";
 import { parentScreens } from "@/app/parents/screens";
@@ -38,7 +39,6 @@ const studentScreens = {
   Terms,
 };
 
-const FirstSyncScreen = lazyScreen(async () => (await later()).FirstSyncScreen);
 const BackgroundWork = loadLater(async () => (await later()).BackgroundWork);
 const HEAD_START_MS = 400;
 
