@@ -1,35 +1,30 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type TextInput } from "react-native";
 import { TextField } from "@/components/ui/text-field";
+import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import {
   COUNT_NAMES,
   isCompleteCount,
   type TypedCounts,
 } from "@/shared/mocks/draft";
 
-/** The form's fields in typing order, each named `<row id>/<count name>`. */
-export interface FieldChain {
-  register(name: string, input: TextInput | null): void;
-  focusAfter(name: string): void;
-}
-
 interface CountRowProps {
   id: string;
   name: string;
   /** The most that one field can hold. */
   limit: number;
-  typed: TypedCounts;
+  typed?: TypedCounts;
   filledBlank?: number;
   chain: FieldChain;
-  onChange: (typed: TypedCounts) => void;
+  onChange: (id: string, typed: TypedCounts) => void;
 }
 
-export function CountRow({
+export const CountRow = memo(function CountRow({
   id,
   name,
   limit,
-  typed,
+  typed = {},
   filledBlank,
   chain,
   onChange,
@@ -48,13 +43,14 @@ export function CountRow({
           enterKeyHint="next"
           inputAccessoryViewButtonLabel={t("common:actions.continue")}
           submitBehavior="submit"
-          selectTextOnFocus
+          // A browser selects a moment after the focus, which would take a quickly typed first digit.
+          selectTextOnFocus={!!typed[count]}
           maxLength={5}
           placeholder={count === "blank" ? filledBlank?.toString() : undefined}
           value={typed[count] ?? ""}
           onSubmitEditing={() => chain.focusAfter(`${id}/${count}`)}
           onChangeText={(text) => {
-            onChange({ ...typed, [count]: text });
+            onChange(id, { ...typed, [count]: text });
             const deleting = typed[count]?.startsWith(text);
             if (!deleting && isCompleteCount(text, limit))
               chain.focusAfter(`${id}/${count}`);
@@ -63,4 +59,4 @@ export function CountRow({
       ))}
     </View>
   );
-}
+});

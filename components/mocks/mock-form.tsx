@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View, type TextInput } from "react-native";
-import type { FieldChain } from "@/components/mocks/count-row";
+import { View } from "react-native";
 import { SectionCard } from "@/components/mocks/section-card";
 import { Button } from "@/components/ui/button";
 import { DateField } from "@/components/ui/date-field";
@@ -9,36 +8,27 @@ import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
+import { useFieldChain } from "@/hooks/mocks/use-field-chain";
 import { useMockForm, type MockFormStart } from "@/hooks/mocks/use-mock-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
-import { COUNT_NAMES, rowsOf } from "@/shared/mocks/draft";
+import { rowsOf } from "@/shared/mocks/draft";
 import { officialScore, totalNet } from "@/shared/mocks/net";
 
 export function MockForm(start: MockFormStart): ReactElement {
   const { t } = useTranslation(["mocks", "common"]);
   const format = useFormat();
   const today = useToday();
-  const { draft, change, readings, entries, problem, save } =
+  const { draft, change, type, readings, entries, problem, save } =
     useMockForm(start);
   const results = { examType: start.examType, sections: entries };
   const score = officialScore(results);
 
-  const [inputs] = useState(() => new Map<string, TextInput | null>());
-  const chain: FieldChain = {
-    register: (name, input) => void inputs.set(name, input),
-    focusAfter(name) {
-      const order = readings
-        .flatMap(({ section }) => rowsOf(section, draft))
-        .flatMap(({ id }) => COUNT_NAMES.map((count) => `${id}/${count}`));
-      // Blanks fill themselves in, so the cursor passes them by.
-      const next = order
-        .slice(order.indexOf(name) + 1)
-        .find((later) => !later.endsWith("/blank"));
-      if (next) inputs.get(next)?.focus();
-      else Keyboard.dismiss();
-    },
-  };
+  const chain = useFieldChain(
+    readings
+      .flatMap(({ section }) => rowsOf(section, draft))
+      .map(({ id }) => id),
+  );
 
   return (
     <Screen
@@ -100,6 +90,7 @@ export function MockForm(start: MockFormStart): ReactElement {
           draft={draft}
           chain={chain}
           onChange={change}
+          onType={type}
         />
       ))}
     </Screen>

@@ -1,15 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CountRow, type FieldChain } from "@/components/mocks/count-row";
+import { CountRow } from "@/components/mocks/count-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import { useFormat } from "@/hooks/ui/use-format";
 import {
   rowsOf,
   type MockDraft,
   type SectionReading,
+  type TypedCounts,
 } from "@/shared/mocks/draft";
 import { totalNet } from "@/shared/mocks/net";
 import type { ExamType } from "@/shared/syllabus/exam-type";
@@ -20,6 +22,7 @@ interface SectionCardProps extends SectionReading {
   section: Section;
   draft: MockDraft;
   chain: FieldChain;
+  onType: (id: string, counts: TypedCounts) => void;
   onChange: (change: Partial<MockDraft>) => void;
 }
 
@@ -31,6 +34,7 @@ export function SectionCard({
   draft,
   chain,
   onChange,
+  onType,
 }: SectionCardProps): ReactElement {
   const { t } = useTranslation("mocks");
   const format = useFormat();
@@ -74,14 +78,12 @@ export function SectionCard({
                 ? section.questions
                 : row.questions
             }
-            typed={draft.typed[row.id] ?? {}}
+            typed={draft.typed[row.id]}
             filledBlank={
               entries.find((entry) => entry.section === row.id)?.blank
             }
             chain={chain}
-            onChange={(counts) =>
-              onChange({ typed: { ...draft.typed, [row.id]: counts } })
-            }
+            onChange={onType}
           />
         </View>
       ))}

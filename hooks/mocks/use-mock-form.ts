@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/study/use-today";
 import { useAccount } from "@/hooks/sync/use-account";
@@ -11,6 +11,7 @@ import {
   readSection,
   type MockDraft,
   type SectionReading,
+  type TypedCounts,
 } from "@/shared/mocks/draft";
 import type { MockSection } from "@/shared/mocks/records";
 import type { ExamType } from "@/shared/syllabus/exam-type";
@@ -29,6 +30,7 @@ export interface MockFormStart {
 interface MockForm {
   draft: MockDraft;
   change(change: Partial<MockDraft>): void;
+  type(id: string, counts: TypedCounts): void;
   readings: (SectionReading & { section: Section })[];
   entries: MockSection[];
   /** Why saving was refused. */
@@ -47,7 +49,8 @@ export function useMockForm({
   const { store, cache } = useAccount();
   const today = useToday();
   const [draft, setDraft] = useState(initial);
-  const [edited, setEdited] = useState(false);
+  const [opened] = useState(initial);
+  const edited = draft !== opened;
   const [tried, setTried] = useState(false);
   const finished = useRef(false);
 
@@ -57,6 +60,15 @@ export function useMockForm({
     ...readSection(section, draft),
   }));
   const entries = readings.flatMap((reading) => reading.entries);
+
+  const type = useCallback(
+    (id: string, counts: TypedCounts) =>
+      setDraft((last) => ({ ...last, typed: { ...last.typed, [id]: counts } })),
+    [],
+  );
+  useEffect(() => {
+    if (edited && !saved) keepDraft(cache, draft);
+  }, [cache, draft, edited, saved]);
 
   function findProblem(): MockForm["problem"] {
     if (
@@ -81,12 +93,8 @@ export function useMockForm({
     readings,
     entries,
     problem: tried ? findProblem() : undefined,
-    change(change) {
-      const next = { ...draft, ...change };
-      setDraft(next);
-      setEdited(true);
-      if (!saved) keepDraft(cache, next);
-    },
+    type,
+    change: (change) => setDraft({ ...draft, ...change }),
     save() {
       setTried(true);
       if (findProblem()) return haptic("error");
