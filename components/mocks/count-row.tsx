@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type TextInput } from "react-native";
+import { View } from "react-native";
 import { TextField } from "@/components/ui/text-field";
 import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import {
