@@ -35,15 +35,22 @@ function parse(json: string): z.infer<typeof readingSchema> | null {
   }
 }
 
+/** What has been written of a value whose closing quote has not come yet. */
+function openValue(json: string): string | undefined {
+  return /"(?:text|kind)"\s*:\s*"((?:[^"\\]|\\.)*\\?)$/.exec(json)?.[1];
+}
+
 /** The lowest probability within the JSON's values. The keys are forced, so theirs mean nothing. */
 function confidenceOf({ tokens }: Completion): number {
   let written = "";
   let lowest = 1;
   for (const { text, probability } of tokens) {
-    const isInValue = /"(text|kind)"\s*:\s*"([^"\\]|\\.)*\\?$/.test(written);
-    if (isInValue && !text.startsWith('"'))
-      lowest = Math.min(lowest, probability);
+    const continuesValue =
+      openValue(written) !== undefined && !text.startsWith('"');
     written += text;
+    // One token can hold both the opening quote and the first letters.
+    if (continuesValue || openValue(written))
+      lowest = Math.min(lowest, probability);
   }
   return lowest;
 }
