@@ -6,6 +6,8 @@ export interface Pending {
   deviceTime: number;
   /** `updatedAt` of the server's version that was edited; 0 for a new record. */
   base: number;
+  /** `updatedAt` of the unconfirmed edit that it replaced, which may yet reach the server. */
+  after?: number;
   /** The code with which the server refused it. It is set aside until the student acts. */
   refused?: string;
 }
@@ -43,6 +45,7 @@ export function stamp(
     pending: {
       deviceTime: draft.deviceTime,
       base: previous?.pending?.base ?? previous?.updatedAt ?? 0,
+      ...(previous?.pending && { after: previous.updatedAt }),
     },
   };
 }

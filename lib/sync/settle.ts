@@ -1,6 +1,11 @@
 import { confirmed, type Entry, follows } from "@/lib/store/entry";
 import type { Outcome } from "@/shared/sync/routes";
-import { sameVersion, type Version, wins } from "@/shared/sync/version";
+import {
+  isFromTheFuture,
+  sameVersion,
+  type Version,
+  wins,
+} from "@/shared/sync/version";
 
 /** What an entry becomes when the server's version of it arrives; undefined leaves it. */
 export function merge(
@@ -40,7 +45,12 @@ export function settle(
       );
       const replaced =
         current && follows(entry, current) ? current.updatedAt : 0;
-      return { ...entry, updatedAt: Math.max(madeAt, replaced + 1) };
+      // A late copy of the edit before this one must not win over it.
+      const { after = 0 } = entry.pending;
+      const earliest = isFromTheFuture(after + 1, serverTime)
+        ? serverTime
+        : after + 1;
+      return { ...entry, updatedAt: Math.max(madeAt, replaced + 1, earliest) };
     }
   }
 }
