@@ -3,12 +3,13 @@ import {
   createStudent,
   newEmail,
   openAs,
+  openAsNewStudent,
   PASSWORD,
   signIn,
 } from "./support/accounts";
+import { button, press } from "./support/controls";
 import { expect, goOffline, test } from "./support/test";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const homeTab = (page) =>
   page.getByRole("tab", { name: "Home", selected: true });
 
@@ -29,11 +30,11 @@ test("sign-up names bad input beside the field, and İ, I and ı open the same a
 
   await page.getByLabel("Email").fill(`ilk.isim.${email}`);
   await page.getByLabel("Password").fill(PASSWORD);
-  await button(page, "Create account").click();
+  await press(page, "Create account");
   await page.getByRole("radio", { name: "I'm a parent" }).click();
-  await button(page, "Continue").click();
-  await button(page, "Profile").click();
-  await button(page, "Sign out").click();
+  await press(page, "Continue");
+  await press(page, "Profile");
+  await press(page, "Sign out");
 
   await signIn(page, `ilk.isim.${email}`, "not the password");
   await expect(page.getByRole("alert")).toContainText(
@@ -52,10 +53,10 @@ test("a reset link opens New Password directly, leads to Home, ends other sessio
 }) => {
   const student = await createStudent();
   await page.goto("/");
-  await button(page, "Forgot password?").click();
+  await press(page, "Forgot password?");
   await expect(button(page, "Send link")).toBeVisible();
   await page.getByRole("textbox", { name: "Email" }).fill(student.user.email);
-  await button(page, "Send link").click();
+  await press(page, "Send link");
   const mails = async () =>
     (
       await request.get("/dev/mailbox/messages", {
@@ -68,7 +69,7 @@ test("a reset link opens New Password directly, leads to Home, ends other sessio
   async function choose(on, repeated) {
     await on.getByLabel("New password").fill("a brand new one");
     await on.getByLabel("Repeat it").fill(repeated);
-    await button(on, "Save password").click();
+    await press(on, "Save password");
   }
   await page.goto(link);
   await choose(page, "a brand new two");
@@ -89,7 +90,7 @@ test("a reset link opens New Password directly, leads to Home, ends other sessio
 test("language, theme and the reminder are kept over a reload", async ({
   page,
 }) => {
-  await openAs(page, await createStudent(), "/app/profile");
+  await openAsNewStudent(page, {}, "/app/profile");
   await page.getByRole("switch", { name: "Daily reminder" }).click();
   await page.getByLabel("Reminder time").fill("21:30");
   await page.getByRole("radio", { name: "Dark" }).click();
@@ -112,7 +113,7 @@ test("refused notifications leave the reminder off and say why", async ({
   page,
 }) => {
   await page.addInitScript("globalThis.refuseNotifications = true");
-  await openAs(page, await createStudent(), "/app/profile");
+  await openAsNewStudent(page, {}, "/app/profile");
   await page.getByRole("switch", { name: "Daily reminder" }).click();
   await expect(
     page.getByText("Notifications are off for Sorudaş"),
@@ -123,13 +124,13 @@ test("refused notifications leave the reminder off and say why", async ({
 });
 
 test("signing out with unsynced work says so first", async ({ page }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await goOffline(page);
   await page.getByRole("checkbox").first().click();
-  await button(page, "Profile").click();
-  await button(page, "Sign out").click();
+  await press(page, "Profile");
+  await press(page, "Sign out");
   await expect(page.getByRole("dialog")).toContainText("only on this device");
-  await button(page, "Sign out anyway").click();
+  await press(page, "Sign out anyway");
   await expect(button(page, "Sign in")).toBeVisible();
 });
 
@@ -141,9 +142,9 @@ test("deleting the account leaves nothing of it in the browser or on the server"
   const stored = async () =>
     JSON.stringify(await context.storageState({ indexedDB: true }));
   await openAs(page, student, "/app/profile");
-  await button(page, "Delete account").click();
+  await press(page, "Delete account");
   expect(await stored()).toContain("dailyMinutes");
-  await button(page, "Delete for good").click();
+  await press(page, "Delete for good");
 
   await signIn(page, student.user.email);
   await expect(page.getByRole("alert")).toContainText(

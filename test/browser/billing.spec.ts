@@ -2,9 +2,10 @@ import { billingRoutes } from "@/shared/billing/routes";
 import {
   createStudent,
   giveWebMembership,
-  openAs,
+  openAsNewStudent,
   signIn,
 } from "./support/accounts";
+import { openTab } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 const buy = (page) => page.getByRole("button", { name: "Buy Premium" });
@@ -14,9 +15,8 @@ const newChat = (page) =>
 test("acceptance 6: Chat shows the Paywall, and opens after a sandbox purchase", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
-  await page.getByRole("tab", { name: "Mentor" }).click();
+  const student = await openAsNewStudent(page);
+  await openTab(page, "Mentor");
   await expect(buy(page)).toBeVisible();
   await expect(newChat(page)).toHaveCount(0);
   await buy(page).click();
@@ -34,7 +34,7 @@ test("acceptance 7: a web membership opens chat without the Paywall", async ({
   await giveWebMembership(student.user.email);
   await page.goto("/");
   await signIn(page, student.user.email);
-  await page.getByRole("tab", { name: "Mentor" }).click();
+  await openTab(page, "Mentor");
   await expect(newChat(page)).toBeVisible();
   await expect(buy(page)).toHaveCount(0);
 });
@@ -42,8 +42,7 @@ test("acceptance 7: a web membership opens chat without the Paywall", async ({
 test("the Paywall shows errors, and finds a membership bought on the web meanwhile", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student, "/app/premium");
+  const student = await openAsNewStudent(page, {}, "/app/premium");
   await expect(buy(page)).toBeVisible();
   await goOffline(page);
   await buy(page).click();

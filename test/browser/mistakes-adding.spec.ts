@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { circle, wordIcin } from "@/test/support/handwriting";
-import { createStudent, openAs } from "./support/accounts";
+import { openAsNewStudent } from "./support/accounts";
 import {
   chooseTool,
   drag,
@@ -10,15 +10,13 @@ import {
   pointIn,
   write,
 } from "./support/canvas";
+import { button, openTab, press, radio } from "./support/controls";
 import {
   addQuestions,
-  button,
   card,
   darkShare,
   expectPictures,
   leavePage,
-  openNotebook,
-  radio,
   syncedCrops,
   syncedMistakes,
 } from "./support/mistakes";
@@ -27,8 +25,7 @@ import { expect, goOffline, goOnline, test } from "./support/test";
 test("acceptance 11: two questions marked wrong on an imported page become two items", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await photographPage(page);
   await addQuestions(page, 2, 5);
 
@@ -50,8 +47,7 @@ test("acceptance 11: two questions marked wrong on a page of ink become two item
   newDevice,
 }) => {
   const page = await newDevice({ colorScheme: "dark" });
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await openBlankPage(page);
   await write(page, [
     ...wordIcin({ x: 60, y: 180 }),
@@ -59,9 +55,9 @@ test("acceptance 11: two questions marked wrong on a page of ink become two item
   ]);
   await chooseTool(page, "Mark wrong");
   await addQuestions(page, 1, 2);
-  await button(page, "Close").click();
+  await press(page, "Close");
 
-  await button(page, "Page options").click();
+  await press(page, "Page options");
   await page.getByRole("button", { name: "Delete page" }).click();
   await radio(page, "Mistakes").click();
   await expectPictures(page, 2);
@@ -72,8 +68,7 @@ test("acceptance 11: two questions marked wrong on a page of ink become two item
 });
 
 test("a typed question is cut with its text", async ({ page }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await openBlankPage(page);
   await chooseTool(page, "Text");
   await drag(page, [{ x: 60, y: 220 }]);
@@ -92,8 +87,7 @@ test("a typed question is cut with its text", async ({ page }) => {
 test("a crop leaves out ink drawn in the app, and brings its shared passage", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await photographPage(page, "passage.jpg");
   const middle = await pointIn(
     page.getByRole("checkbox", { name: "Question 11" }),
@@ -113,8 +107,7 @@ test("a crop leaves out ink drawn in the app, and brings its shared passage", as
 test("Undo takes the batch back, and no question is added twice", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await photographPage(page);
   await addQuestions(page, 1);
   await button(page.getByRole("dialog"), "Undo").click();
@@ -123,7 +116,7 @@ test("Undo takes the batch back, and no question is added twice", async ({
   ).toBeChecked();
 
   await addQuestions(page, 2);
-  await button(page, "Close").click();
+  await press(page, "Close");
   await addQuestions(page, 3);
   await expect(
     page.getByRole("dialog", { name: "1 question added" }),
@@ -138,7 +131,7 @@ test("Undo takes the batch back, and no question is added twice", async ({
 test("a double tap on the button leaves the confirmation open", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await photographPage(page);
   await page.getByRole("checkbox", { name: "Question 1" }).click();
   await button(page, "Add wrong to mistake notebook").dblclick({
@@ -152,8 +145,7 @@ test("a double tap on the button leaves the confirmation open", async ({
 test("a pin added offline shows the page around it, then takes its box and keeps its answer", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await goOffline(page);
   await photographPage(page);
   await drag(page, [await pointIn(paperOf(page), 0.7, 0.5)]);
@@ -164,7 +156,7 @@ test("a pin added offline shows the page around it, then takes its box and keeps
 
   await goOnline(page);
   await page.reload();
-  await openNotebook(page);
+  await openTab(page, "Notebook");
   await card(page, 5).click();
   await expect(radio(page, "D")).toBeChecked();
   expect(await syncedCrops(student.device, 1)).toMatchObject([
@@ -175,8 +167,7 @@ test("a pin added offline shows the page around it, then takes its box and keeps
 test("without a heading of the exam, one choice sets the batch's topic and is offered next time", async ({
   page,
 }) => {
-  const student = await createStudent({ examType: "LGS" });
-  await openAs(page, student);
+  const student = await openAsNewStudent(page, { examType: "LGS" });
   await goOffline(page);
   await photographPage(page);
   await drag(page, [await pointIn(paperOf(page), 0.25, 0.15)]);
@@ -184,20 +175,20 @@ test("without a heading of the exam, one choice sets the batch's topic and is of
   await addQuestions(page);
   await expect(radio(page, "D")).toHaveCount(2);
   await expect(radio(page, "E")).toHaveCount(0);
-  await button(page, "Choose a topic").click();
+  await press(page, "Choose a topic");
   await page.getByRole("searchbox").fill("basinc");
   await page
     .getByRole("button", { name: /^Katı Basıncı/ })
     .first()
     .click();
   await expect(page.getByRole("searchbox")).toBeHidden();
-  await button(page, "Close").click();
+  await press(page, "Close");
 
   await drag(page, [await pointIn(paperOf(page), 0.7, 0.45)]);
   await addQuestions(page);
   await page.getByRole("radio", { name: /^Katı Basıncı/ }).click();
   await leavePage(page);
-  await openNotebook(page);
+  await openTab(page, "Notebook");
   await expect(
     page.getByRole("button", { name: /Katı Basıncı.*Learning/ }),
   ).toHaveCount(3);

@@ -1,17 +1,15 @@
 import type { Page } from "@playwright/test";
 import { examOf } from "@/shared/syllabus/syllabus";
 import { seedMistakes } from "@/test/support/mistakes";
-import { createStudent, openAs } from "./support/accounts";
+import { createStudent, openAs, openAsNewStudent } from "./support/accounts";
 import { drag, paperOf, photographPage, pointIn } from "./support/canvas";
+import { button, openTab, press, radio } from "./support/controls";
 import {
   addQuestions,
-  button,
   card,
   darkShare,
   expectPictures,
   leavePage,
-  openNotebook,
-  radio,
   syncedMistakes,
 } from "./support/mistakes";
 import { expect, test } from "./support/test";
@@ -49,22 +47,22 @@ test("search, filters and the chart narrow the list", async ({ page }) => {
   await page.getByRole("searchbox").fill("isik");
   await expectCards(page, 2);
   await page.getByRole("searchbox").fill("yok böyle");
-  await button(page, "Clear filters").click();
+  await press(page, "Clear filters");
 
-  await button(page, "Cause").click();
+  await press(page, "Cause");
   await page.getByRole("radio", { name: "Careless 2" }).click();
   await expectCards(page, 2, 3);
-  await button(page, "State").click();
+  await press(page, "State");
   await page.getByRole("radio", { name: "Reviewed 1" }).click();
   await expectCards(page, 3);
 
-  await button(page, "Where you slip").click();
+  await press(page, "Where you slip");
   await page
     .getByRole("dialog")
     .getByRole("button", { name: integral.name })
     .click();
   await expectCards(page, 1);
-  await button(page, "Solve these").click();
+  await press(page, "Solve these");
   await expect(page.getByText("1 of 1")).toBeVisible();
 });
 
@@ -72,9 +70,9 @@ test("a selection takes a topic, and its deletion can be undone", async ({
   page,
 }) => {
   await openSeededNotebook(page);
-  await button(page, "Select").click();
+  await press(page, "Select");
   await page.getByRole("checkbox", { name: "Question 2" }).click();
-  await button(page, "Set topic").click();
+  await press(page, "Set topic");
   await page.getByRole("dialog").getByRole("searchbox").fill(integral.name);
   await page
     .getByRole("dialog")
@@ -83,28 +81,27 @@ test("a selection takes a topic, and its deletion can be undone", async ({
     .click();
   await expect(card(page, 2)).toContainText(integral.name);
 
-  await button(page, "Select").click();
+  await press(page, "Select");
   await page.getByRole("checkbox", { name: "Select all" }).click();
-  await button(page, "Delete").click();
+  await press(page, "Delete");
   await expect(page.getByText("No mistakes yet")).toBeVisible();
-  await button(page, "Undo").click();
+  await press(page, "Undo");
   await expectPictures(page, 3);
 
-  await page.getByRole("tab", { name: "Topics" }).click();
+  await openTab(page, "Topics");
   await page.getByRole("searchbox").fill("integral");
-  await button(page, "2 mistakes").click();
+  await press(page, "2 mistakes");
   await expectCards(page, 1, 2);
 });
 
 test("an item keeps its note, answer, cause and reviewed mark, and leads back to its page", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await photographPage(page);
   await addQuestions(page, 4);
   await leavePage(page);
-  await openNotebook(page);
+  await openTab(page, "Notebook");
   await card(page, 4).click();
   await radio(page, "E").click();
   await radio(page, "Misread").click();
@@ -139,8 +136,8 @@ test("a cover hides what is under it, also when solving again, and a tap lifts i
     await pointIn(paperOf(page), 0.01, 0.01),
     await pointIn(paperOf(page), 0.99, 0.99),
   ]);
-  await button(page, "Back").click();
-  await button(page, "Solve again").click();
+  await press(page, "Back");
+  await press(page, "Solve again");
   await expect(page.getByText("1 of 1")).toBeVisible();
   await expectPictures(page, 1);
   expect(await printShown()).toBe(0);
@@ -148,7 +145,7 @@ test("a cover hides what is under it, also when solving again, and a tap lifts i
   await picture.click();
   await radio(page, "Cover pencil marks").click();
   await drag(page, [await pointIn(paperOf(page))]);
-  await button(page, "Back").click();
+  await press(page, "Back");
   await expect.poll(printShown).toBeGreaterThan(0.005);
 });
 
@@ -159,7 +156,7 @@ test("a retest prints as A4 pages, with the answer key at the end", async ({
   const printing = page.evaluate(
     () => new Promise<void>((resolve) => (window.print = resolve)),
   );
-  await button(page, "Print a retest").click();
+  await press(page, "Print a retest");
   await printing;
 
   const pdf = (await page.pdf({ preferCSSPageSize: true })).toString("latin1");

@@ -2,13 +2,9 @@ import type { Page } from "@playwright/test";
 import sharp from "sharp";
 import { intersectionOverUnion } from "@/shared/geometry/box";
 import { pageFixture } from "@/test/support/files";
-import { createStudent, openAs } from "./support/accounts";
-import {
-  addQuestions,
-  button,
-  leavePage,
-  syncedCrops,
-} from "./support/mistakes";
+import { openAsNewStudent } from "./support/accounts";
+import { press } from "./support/controls";
+import { addQuestions, leavePage, syncedCrops } from "./support/mistakes";
 import { expect, goOffline, test } from "./support/test";
 
 const clean = () => sharp(pageFixture("two-columns.jpg"));
@@ -38,7 +34,7 @@ const awkwardPhotos = {
 
 async function choose(page: Page, name: string, buffer: Buffer) {
   const chooser = page.waitForEvent("filechooser");
-  await button(page, "Photograph a page").click();
+  await press(page, "Photograph a page");
   await (
     await chooser
   ).setFiles({ name, buffer, mimeType: "application/octet-stream" });
@@ -59,8 +55,7 @@ async function difference(...images: [Uint8Array, Uint8Array]) {
 
 for (const [name, make] of Object.entries(awkwardPhotos)) {
   test(`${name} gives the same crop as a clean JPEG`, async ({ page }) => {
-    const student = await createStudent();
-    await openAs(page, student);
+    const student = await openAsNewStudent(page);
     await choose(page, "clean.jpg", pageFixture("two-columns.jpg"));
     await addQuestions(page, 5, 6);
     await leavePage(page);
@@ -80,7 +75,7 @@ for (const [name, make] of Object.entries(awkwardPhotos)) {
 test("a file that cannot be used gets a message that names the cause", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await goOffline(page);
   const pdf = Buffer.concat([
     Buffer.from("%PDF-1.7"),

@@ -1,13 +1,11 @@
-import { createStudent, openAs } from "./support/accounts";
+import { createStudent, openAs, openAsNewStudent } from "./support/accounts";
 import { photographPage } from "./support/canvas";
+import { button, openTab, press, radio } from "./support/controls";
 import {
   addQuestions,
-  button,
   card,
   expectPictures,
   leavePage,
-  openNotebook,
-  radio,
   syncedCrops,
   syncedMistakes,
 } from "./support/mistakes";
@@ -20,8 +18,7 @@ test("a photo becomes mistakes, which are solved on their due day and show on a 
   page,
   newDevice,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await photographPage(page, "two-columns-photo.jpg");
   await addQuestions(page, 2, 5);
   await radio(
@@ -29,7 +26,7 @@ test("a photo becomes mistakes, which are solved on their due day and show on a 
     "C",
   ).click();
   await leavePage(page);
-  await openNotebook(page);
+  await openTab(page, "Notebook");
   await expect(page.getByText("Nothing is due today")).toBeVisible();
   await syncedCrops(student.device, 2);
 
@@ -43,14 +40,14 @@ test("a photo becomes mistakes, which are solved on their due day and show on a 
   ).toBeVisible();
   await radio(page, "C").click();
   await expect(page.getByText("Right!")).toBeVisible();
-  await button(page, "Next question").click();
-  await button(page, "Check my answer").click();
+  await press(page, "Next question");
+  await press(page, "Check my answer");
   await radio(page, "A").click();
-  await button(page, "I got it wrong").click();
+  await press(page, "I got it wrong");
   await expect(
     page.getByText("2 questions and 1 min count toward today"),
   ).toBeVisible();
-  await button(page, "Done").click();
+  await press(page, "Done");
   await expect(page.getByLabel(/streak/i).first()).toContainText("1");
   await expect
     .poll(
@@ -66,7 +63,7 @@ test("a photo becomes mistakes, which are solved on their due day and show on a 
   await expectPictures(tablet, 2);
   await card(tablet, 2).click();
   await expect(tablet.getByText("1 right, 0 wrong")).toBeVisible();
-  await button(tablet, "Back").click();
+  await press(tablet, "Back");
   await card(tablet, 5).click();
   await expect(tablet.getByText("0 right, 1 wrong")).toBeVisible();
   await expect(radio(tablet, "A")).toBeChecked();
@@ -82,7 +79,7 @@ test("notes stay hidden until the answer, a week's wait masters, and a missing a
     { daysOld: 5, attempts: [{ daysOld: 3, correct: false }] },
   ]);
   await openAs(page, student, "/app/notebook");
-  await button(page, "Solve again").click();
+  await press(page, "Solve again");
 
   await expect(page.getByText("1 of 3")).toBeVisible();
   await expect(page.getByText("Tabanları eşitle")).toBeHidden();
@@ -90,23 +87,23 @@ test("notes stay hidden until the answer, a week's wait masters, and a missing a
   await radio(page, "B").click();
   await expect(page.getByText("Tabanları eşitle")).toBeVisible();
   await expect(page.getByText("Mastered. It won't come back.")).toBeVisible();
-  await button(page, "Next question").click();
+  await press(page, "Next question");
 
   await radio(page, "A").click();
   await expect(
     page.getByText("You chose A. The right option is E"),
   ).toBeVisible();
-  await button(page, "Next question").click();
+  await press(page, "Next question");
 
-  await button(page, "Check my answer").click();
+  await press(page, "Check my answer");
   await expect(button(page, "I got it right")).toBeVisible();
   await expect(
     page.getByRole("radiogroup", { name: "Right option" }),
   ).toBeHidden();
-  await button(page, "I got it right").click();
+  await press(page, "I got it right");
   await expect(page.getByRole("group", { name: "Right: 2" })).toBeVisible();
   await expect(page.getByRole("group", { name: "Mastered: 1" })).toBeVisible();
-  await button(page, "Done").click();
+  await press(page, "Done");
   await expect(page.getByText("Today's share is done")).toBeVisible();
 });
 

@@ -1,4 +1,9 @@
-import { createStudent, openAs, today } from "./support/accounts";
+import {
+  createStudent,
+  openAs,
+  openAsNewStudent,
+  today,
+} from "./support/accounts";
 import { expect, test } from "./support/test";
 
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
@@ -13,7 +18,7 @@ async function enter(page, name, correct, wrong) {
 test("acceptance 3: a YKS section with 30 correct, 8 wrong and 2 blank shows net 28.00", async ({
   page,
 }) => {
-  await openAs(page, await createStudent(), "/app/mocks");
+  await openAsNewStudent(page, {}, "/app/mocks");
   await page.getByRole("button", { name: "Add mock exam" }).click();
   await enter(page, "Türkçe", 30, 8);
   await field(page, "Türkçe: Blank").fill("2");
@@ -43,7 +48,7 @@ test("acceptance 4: an LGS section with 15 correct and 3 wrong shows net 14.00",
 test("acceptance 5: 25 correct and 20 wrong in 40 questions blocks saving", async ({
   page,
 }) => {
-  await openAs(page, await createStudent(), "/app/mocks");
+  await openAsNewStudent(page, {}, "/app/mocks");
   await page.getByRole("button", { name: "Add mock exam" }).click();
   await enter(page, "Fen Bilimleri", 10, 2);
   await enter(page, "Türkçe", 25, 20);
@@ -59,7 +64,7 @@ test("acceptance 5: 25 correct and 20 wrong in 40 questions blocks saving", asyn
 test("the cursor moves on by itself, and an unsaved mock is there after leaving", async ({
   page,
 }) => {
-  await openAs(page, await createStudent(), "/app/mocks");
+  await openAsNewStudent(page, {}, "/app/mocks");
   await page.getByRole("button", { name: "Add mock exam" }).click();
   await field(page, "Türkçe: Correct").click();
   await page.keyboard.type("308124");

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { circle, through, wordIcin } from "@/test/support/handwriting";
-import { createStudent, openAs } from "./support/accounts";
+import { openAsNewStudent } from "./support/accounts";
 import {
   chooseTool,
   drag,
@@ -29,7 +29,7 @@ const convertOnLift = (page: Page) =>
   page.getByRole("switch", { name: "Convert on lift" });
 
 test.beforeEach(async ({ page }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
 });
 

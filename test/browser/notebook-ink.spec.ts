@@ -1,5 +1,5 @@
 import { through, wordIcin } from "@/test/support/handwriting";
-import { createStudent, openAs } from "./support/accounts";
+import { createStudent, openAs, openAsNewStudent } from "./support/accounts";
 import {
   chooseTool,
   drag,
@@ -20,7 +20,7 @@ const threeLines = [200, 300, 400].map((y) =>
 test("three strokes are kept when the page is left at once, and after a reload", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
   await write(page, threeLines);
   await page.goBack();
@@ -51,7 +51,7 @@ test("a resting palm draws nothing and scrolls nothing while a stylus writes", a
   newDevice,
 }) => {
   const page = await newDevice({ hasTouch: true });
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
   const paperBefore = await paperOf(page).boundingBox();
   const touch = await touchScreenOf(page);
@@ -72,7 +72,7 @@ test("a pinch zooms without drawing, the wheel scrolls, and ink lands under the 
   newDevice,
 }) => {
   const page = await newDevice({ hasTouch: true });
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
   const paper = async () => (await paperOf(page).boundingBox())!;
   const { width } = await paper();
@@ -98,7 +98,7 @@ test("a pinch zooms without drawing, the wheel scrolls, and ink lands under the 
 });
 
 test("the eraser, Undo and Redo", async ({ page }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
   await write(page, threeLines);
   await chooseTool(page, "Eraser");
@@ -117,8 +117,7 @@ test("two offline devices that write on one page both keep their ink", async ({
   page,
   newDevice,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await openBlankPage(page);
   await write(page, threeLines.slice(0, 1));
   const strokesSynced = async () =>
@@ -141,7 +140,7 @@ test("two offline devices that write on one page both keep their ink", async ({
 test("a page is renamed, deleted, and brought back with its ink", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openBlankPage(page);
   await write(page, threeLines);
   await page.getByRole("button", { name: "Page options" }).click();

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { createStudent, openAs } from "./support/accounts";
+import { openAsNewStudent } from "./support/accounts";
 import {
   drag,
   openPageList,
@@ -20,7 +20,7 @@ test("the camera opens the page in Mark wrong mode, and Next page opens the came
   newDevice,
 }) => {
   const page = await newDevice({ hasTouch: true });
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await photographPage(page);
   await expect(page.getByRole("radio", { name: "Mark wrong" })).toBeChecked();
   await expect(boxes(page)).toHaveCount(6);
@@ -45,8 +45,7 @@ test("the camera opens the page in Mark wrong mode, and Next page opens the came
 test("pins made offline take their boxes after the page was left", async ({
   page,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   await goOffline(page);
   await photographPage(page);
   await drag(page, [await pointIn(paperOf(page), 0.25, 0.4)]);
@@ -69,7 +68,7 @@ test("pins made offline take their boxes after the page was left", async ({
 test("boxes are resized, removed and drawn offline, and stay so", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await photographPage(page);
   await expect(boxes(page)).toHaveCount(6);
   await goOffline(page);
@@ -97,7 +96,7 @@ test("boxes are resized, removed and drawn offline, and stay so", async ({
 });
 
 test("a box opens a chat with its page attached", async ({ page }) => {
-  await openAs(page, await createStudent({ premium: true }));
+  await openAsNewStudent(page, { premium: true });
   await photographPage(page);
   await box(page, "Question 3").click();
   await page.getByRole("button", { name: "Ask the mentor" }).click();
@@ -113,7 +112,7 @@ test("a box opens a chat with its page attached", async ({ page }) => {
 test("each page of a PDF becomes a page, and a PDF that cannot be used says why", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await openPageList(page);
   const pdfButton = page.getByRole("button", { name: "PDF", exact: true });
   await pickFixture(pdfButton, "locked.pdf");

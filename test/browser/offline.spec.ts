@@ -1,5 +1,6 @@
 import { createStudent, openAs } from "./support/accounts";
 import { ask, button, composer, unique } from "./support/chat";
+import { press } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 test("acceptance 12: offline, chat needs a connection, while a mock exam is saved and syncs later", async ({
@@ -17,11 +18,11 @@ test("acceptance 12: offline, chat needs a connection, while a mock exam is save
   await expect(page.getByText("Needs connection")).toBeVisible();
   await expect(composer(page)).toHaveValue(question);
 
-  await button(page, "Back").click();
-  await button(page, "Mock Exams").click();
-  await button(page, "Add mock exam").click();
+  await press(page, "Back");
+  await press(page, "Mock Exams");
+  await press(page, "Add mock exam");
   await page.getByRole("textbox", { name: "Türkçe: Correct" }).fill("31");
-  await button(page, "Save").click();
+  await press(page, "Save");
   await expect(page.getByRole("heading", { name: "Analysis" })).toBeVisible();
 
   await goOnline(page);

@@ -2,15 +2,15 @@ import { logStudy, tickTask } from "@/lib/study/log";
 import { idInWeek } from "@/shared/study/ids";
 import { addDays } from "@/shared/time/day";
 import { seedMistakes } from "@/test/support/mistakes";
-import { createStudent, openAs, today } from "./support/accounts";
-import { card } from "./support/mistakes";
 import {
-  openTab,
-  press,
-  streak,
-  todaysMinutes,
-  todaysTasks,
-} from "./support/study";
+  createStudent,
+  openAs,
+  openAsNewStudent,
+  today,
+} from "./support/accounts";
+import { openTab, press } from "./support/controls";
+import { card } from "./support/mistakes";
+import { streak, todaysMinutes, todaysTasks } from "./support/study";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 const MONDAY_MORNING = "2027-01-04T09:00+03:00";
@@ -68,7 +68,7 @@ test("after ten days in the background there is no pile, and done work is kept",
   page,
 }) => {
   await page.clock.setSystemTime(MONDAY_MORNING);
-  await openAs(page, await createStudent(LGS));
+  await openAsNewStudent(page, LGS);
   await expect(todaysTasks(page)).toContainText([
     "Sözcükte Anlam",
     "Çarpanlar ve Katlar",
@@ -94,7 +94,7 @@ test("a practice task takes a count of questions in one tap, and unticking undoe
   page,
 }) => {
   await page.clock.setSystemTime(MONDAY_MORNING);
-  await openAs(page, await createStudent({ ...LGS, dailyMinutes: 720 }));
+  await openAsNewStudent(page, { ...LGS, dailyMinutes: 720 });
   const practice = todaysTasks(page).filter({ hasText: "Practice" }).first();
   await practice.click();
   await page.getByRole("radio", { name: "20" }).click();
@@ -108,7 +108,7 @@ test("a practice task takes a count of questions in one tap, and unticking undoe
 test("study outside the plan counts for the streak from 15 minutes, and can be taken back", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   const minutes = page.getByRole("textbox", { name: "Minutes" });
   await press(page, "Log study");
   await minutes.fill("on");
@@ -135,7 +135,7 @@ test("the plan pauses on the exam day, then asks for a new date and goes on", as
   page,
 }) => {
   await page.clock.install({ time: MONDAY_MORNING });
-  await openAs(page, await createStudent({ ...LGS, examDate: "2027-01-04" }));
+  await openAsNewStudent(page, { ...LGS, examDate: "2027-01-04" });
   await expect(page.getByText("Exam day")).toBeVisible();
   await expect(todaysTasks(page)).toHaveCount(0);
 
@@ -153,8 +153,7 @@ test("a task and a topic ticked offline appear on a second device", async ({
   page,
   newDevice,
 }) => {
-  const student = await createStudent({ examType: "LGS" });
-  await openAs(page, student);
+  const student = await openAsNewStudent(page, { examType: "LGS" });
   await goOffline(page);
   await todaysTasks(page).filter({ hasText: "Çarpanlar ve Katlar" }).click();
   await openTab(page, "Topics");

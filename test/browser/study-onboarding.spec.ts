@@ -6,13 +6,8 @@ import {
   PASSWORD,
   today,
 } from "./support/accounts";
-import {
-  openTab,
-  press,
-  streak,
-  todaysMinutes,
-  todaysTasks,
-} from "./support/study";
+import { openTab, press } from "./support/controls";
+import { streak, todaysMinutes, todaysTasks } from "./support/study";
 import { expect, test } from "./support/test";
 
 test("acceptance 1: a new LGS student sees 100 days left, streak 0 and tasks within 120 minutes", async ({

@@ -1,7 +1,8 @@
 import { diligent, logOf, simulate } from "@/bench/plan/simulate";
 import { inputFor } from "@/test/unit/plan/inputs";
-import { createStudent, openAs } from "./support/accounts";
-import { openTab, press, todaysMinutes, todaysTasks } from "./support/study";
+import { createStudent, openAs, openAsNewStudent } from "./support/accounts";
+import { openTab, press } from "./support/controls";
+import { todaysMinutes, todaysTasks } from "./support/study";
 import { expect, test } from "./support/test";
 
 const LGS = { examType: "LGS", examDate: "2027-06-13" } as const;
@@ -13,7 +14,7 @@ test.beforeEach(({ page }) =>
 test("acceptance 2: a ticked topic is in no task of the rebuilt plan", async ({
   page,
 }) => {
-  await openAs(page, await createStudent({ ...LGS, premium: true }));
+  await openAsNewStudent(page, { ...LGS, premium: true });
   const days = page.getByRole("group", { name: /^\w+day$/ });
   await press(page, "Plan");
   await expect(days.getByText("Çarpanlar ve Katlar").first()).toBeVisible();
@@ -40,7 +41,7 @@ test("acceptance 2: a ticked topic is in no task of the rebuilt plan", async ({
 });
 
 test("without Premium, Plan shows the Paywall", async ({ page }) => {
-  await openAs(page, await createStudent(LGS));
+  await openAsNewStudent(page, LGS);
   await press(page, "Plan");
   await expect(
     page.getByRole("button", { name: "I subscribed on the web" }),
@@ -53,7 +54,7 @@ test("without Premium, Plan shows the Paywall", async ({ page }) => {
 test("a topic is found without Turkish letters, and pulled into today", async ({
   page,
 }) => {
-  await openAs(page, await createStudent(), "/app/topics");
+  await openAsNewStudent(page, {}, "/app/topics");
   await page.getByRole("searchbox").fill("isik");
   await expect(
     page.getByRole("checkbox", { name: "Aydınlanma ve Gölge" }),

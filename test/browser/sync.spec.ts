@@ -6,14 +6,14 @@ import { httpTransport, memoryAccount } from "@/test/support/device";
 import {
   createStudent,
   openAs,
+  openAsNewStudent,
   PASSWORD,
   serverUrl,
   signIn,
 } from "./support/accounts";
+import { button, press } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name });
 const doneTasks = (page: Page) => page.getByRole("checkbox", { checked: true });
 
 async function tickTask(page: Page, index: number) {
@@ -24,14 +24,14 @@ async function tickTask(page: Page, index: number) {
 
 /** From Home, and back to it. */
 async function addMock(page: Page) {
-  await button(page, "Mock Exams").click();
-  await button(page, "Add mock exam").click();
+  await press(page, "Mock Exams");
+  await press(page, "Add mock exam");
   await page.getByRole("textbox", { name: "Türkçe: Correct" }).fill("30");
-  await button(page, "Save").click();
+  await press(page, "Save");
   await expect(page.getByRole("heading", { name: "Analysis" })).toBeVisible();
-  await button(page, "Back").click();
+  await press(page, "Back");
   await expect(button(page, /30\.00 net/)).toBeVisible();
-  await button(page, "Back").click();
+  await press(page, "Back");
 }
 
 /** Counts an account's records on the server, through a session of its own. */
@@ -70,14 +70,14 @@ test("work done offline on two devices adds up on both", async ({
   await Promise.all([goOffline(page), goOffline(tablet)]);
   await tickTask(page, 1);
   await tickTask(tablet, 2);
-  await button(tablet, "Profile").click();
-  await expect(button(tablet, "1 change is waiting")).toBeVisible();
+  await press(tablet, "Profile");
+  await expect(button(tablet, /1 change is waiting/)).toBeVisible();
   await goOnline(tablet);
-  await expect(button(tablet, "Everything is synced")).toBeVisible();
+  await expect(button(tablet, /Everything is synced/)).toBeVisible();
   await goOnline(page);
   await expect(doneTasks(page)).toHaveCount(3);
-  await button(tablet, "Everything is synced").click();
-  await button(tablet, "Back").click();
+  await press(tablet, /Everything is synced/);
+  await press(tablet, "Back");
   await expect(doneTasks(tablet)).toHaveCount(3);
 });
 
@@ -85,7 +85,7 @@ test("a returning student whose records cannot be fetched is offered a retry, ne
   page,
 }) => {
   await page.route("**/sync?*", (route) => route.abort());
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await expect(page.getByText("Needs connection")).toBeVisible();
   await expect(button(page, "Retry")).toBeVisible();
   await page.unrouteAll();
@@ -96,8 +96,7 @@ test("two offline tabs see each other's ticks and undo none", async ({
   page,
   context,
 }) => {
-  const student = await createStudent();
-  await openAs(page, student);
+  const student = await openAsNewStudent(page);
   const second = await context.newPage();
   await second.goto("/");
   await goOffline(second);
@@ -136,12 +135,12 @@ test("changes that met a 401 wait for their own student, unseen by another who s
   await signIn(page, sibling.user.email);
   await expect(page.getByRole("checkbox").first()).toBeVisible();
   await expect(doneTasks(page)).toHaveCount(0);
-  await button(page, "Mock Exams").click();
+  await press(page, "Mock Exams");
   await expect(page.getByText("No mock exams yet")).toBeVisible();
   await page.goto("/");
-  await button(page, "Profile").click();
-  await expect(button(page, "Everything is synced")).toBeVisible();
-  await button(page, "Sign out").click();
+  await press(page, "Profile");
+  await expect(button(page, /Everything is synced/)).toBeVisible();
+  await press(page, "Sign out");
   expect(await siblingHas("mockExam", "studyLog")).toEqual([0, 0]);
   expect(await studentHas("mockExam", "studyLog")).toEqual([0, 0]);
 
@@ -152,7 +151,7 @@ test("changes that met a 401 wait for their own student, unseen by another who s
 test("a full device says so, and saves the change once there is room", async ({
   page,
 }) => {
-  await openAs(page, await createStudent());
+  await openAsNewStudent(page);
   await tickTask(page, 0);
   await page.route(/\/sync(\?|$)/, (route) => route.abort());
   // Chromium keeps its own figure of the free space for a while, so a lowered quota would not bite in time.
@@ -194,11 +193,11 @@ test("a change that the server refuses is listed in Profile, holds up no other, 
   await tickTask(page, 0);
   await expect.poll(() => count("mockExam", "studyLog")).toEqual([0, 1]);
 
-  await button(page, "Profile").click();
-  await button(page, "1 change wasn't accepted").click();
+  await press(page, "Profile");
+  await press(page, /1 change wasn't accepted/);
   await expect(page.getByRole("dialog")).toContainText("Mock exam");
   await page.unrouteAll();
-  await button(page, "Send again").click();
-  await expect(button(page, "Everything is synced")).toBeVisible();
+  await press(page, "Send again");
+  await expect(button(page, /Everything is synced/)).toBeVisible();
   expect(await count("mockExam")).toEqual([1]);
 });

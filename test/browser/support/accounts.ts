@@ -71,6 +71,16 @@ export async function openAs(page: Page, { token, user }: Session, path = "/") {
   await page.goto(serverUrl() + path);
 }
 
+export async function openAsNewStudent(
+  page: Page,
+  profile?: Parameters<typeof createStudent>[0],
+  path?: string,
+) {
+  const student = await createStudent(profile);
+  await openAs(page, student, path);
+  return student;
+}
+
 export async function signIn(page: Page, email: string, password = PASSWORD) {
   await page.getByRole("textbox", { name: "Email" }).fill(email);
   await page.getByLabel("Password", { exact: true }).fill(password);

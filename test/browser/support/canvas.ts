@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { readPageInk } from "@/lib/notebook/read-page";
+import { openTab, radio } from "./controls";
 import type { Account } from "@/lib/sync/account";
 import type { Point } from "@/shared/geometry/box";
 
@@ -11,10 +12,10 @@ export const pageIdOf = (page: Page) =>
 export const chooseTool = (
   page: Page,
   name: "Pen" | "Eraser" | "Lasso" | "Text" | "Mark wrong",
-) => page.getByRole("radio", { name, exact: true }).click();
+) => radio(page, name).click();
 
 export async function openPageList(page: Page) {
-  await page.getByRole("tab", { name: "Notebook" }).click();
+  await openTab(page, "Notebook");
   await page.getByText("Pages", { exact: true }).click();
 }
 
@@ -25,9 +26,9 @@ export async function openBlankPage(page: Page) {
 }
 
 /** Presses the button, and answers its picker with a page from the fixtures. */
-export async function pickFixture(button: Locator, name: string) {
-  const chooser = button.page().waitForEvent("filechooser");
-  await button.click();
+export async function pickFixture(opener: Locator, name: string) {
+  const chooser = opener.page().waitForEvent("filechooser");
+  await opener.click();
   await (await chooser).setFiles(`test/fixtures/pages/${name}`);
 }
 

@@ -4,15 +4,10 @@ import { readMistakes } from "@/lib/mistakes/groups";
 import type { Account } from "@/lib/sync/account";
 import { joinMistakes, type Mistake } from "@/shared/mistakes/mistake";
 import { isCut } from "@/shared/mistakes/picture";
+import { press } from "./controls";
 
-export const button = (within: Page | Locator, name: string) =>
-  within.getByRole("button", { name, exact: true });
-export const radio = (within: Page | Locator, name: string) =>
-  within.getByRole("radio", { name, exact: true });
 export const card = (page: Page, number: number) =>
   page.getByRole("button", { name: `Question ${number} ·` });
-export const openNotebook = (page: Page) =>
-  page.getByRole("tab", { name: "Notebook" }).click();
 
 /** Taps the questions with these printed numbers, then the button. */
 export async function addQuestions(page: Page, ...numbers: number[]) {
@@ -22,13 +17,13 @@ export async function addQuestions(page: Page, ...numbers: number[]) {
       // The backend's first page also starts its worker.
       .click({ timeout: 60_000 });
   }
-  await button(page, "Add wrong to mistake notebook").click();
+  await press(page, "Add wrong to mistake notebook");
   await expect(page.getByRole("dialog")).toContainText("added");
 }
 
 export async function leavePage(page: Page) {
-  await button(page, "Close").click();
-  await button(page, "Back").click();
+  await press(page, "Close");
+  await press(page, "Back");
 }
 
 export function expectPictures(within: Page | Locator, count: number) {

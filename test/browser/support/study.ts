@@ -6,12 +6,6 @@ export const todaysTasks = (page: Page) =>
 export const streak = (page: Page, days: number) =>
   page.getByRole("img", { name: `Streak: ${days}`, exact: true });
 
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole("tab", { name }).click();
-
 export async function todaysMinutes(page: Page): Promise<number> {
   await expect(todaysTasks(page).first()).toBeVisible();
   const labels = await todaysTasks(page)

@@ -9,12 +9,13 @@ import type { Kind } from "@/shared/sync/kinds";
 import { httpTransport, memoryAccount } from "@/test/support/device";
 import {
   createAccount,
-  createStudent,
   newEmail,
   openAs,
+  openAsNewStudent,
   PASSWORD,
   serverUrl,
 } from "./accounts";
+import { press } from "./controls";
 
 const anyone = () => createApiClient(serverUrl());
 const sample = (email: string) =>
@@ -36,8 +37,6 @@ export async function settle(page: Page) {
 /** Opens every screen in turn, full and empty, and yields its name. The sample accounts must exist. */
 export async function* tour(page: Page, language: "tr" | "en") {
   const text = { tr, en }[language];
-  const press = (name: string) =>
-    page.getByRole("button", { name, exact: true }).click();
   const elif = await sample("elif@example.com");
   const client = createApiClient(serverUrl(), elif.token);
   const device = memoryAccount({ transport: httpTransport(client) });
@@ -68,7 +67,7 @@ export async function* tour(page: Page, language: "tr" | "en") {
     }),
   );
   yield "role";
-  await press(text.common.actions.continue);
+  await press(page, text.common.actions.continue);
   await page.waitForURL(/onboarding/);
   yield "onboarding";
 
@@ -95,7 +94,7 @@ export async function* tour(page: Page, language: "tr" | "en") {
     "parent-access": "parent-access",
   });
 
-  await openAs(page, await createStudent({ examType: "LGS" }), "/app/mentor");
+  await openAsNewStudent(page, { examType: "LGS" }, "/app/mentor");
   yield "paywall";
   yield* visit({
     "no-mistakes": "notebook",
