@@ -58,7 +58,7 @@ export function HomeScreen(): ReactElement {
         <HomeShortcuts />
       </View>
       {isPaused ? (
-        <PlanPaused isExamDay={today === profile.examDate} />
+        <PlanPaused profile={profile} today={today} />
       ) : (
         <TodaysTasks week={week} />
       )}

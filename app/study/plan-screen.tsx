@@ -56,7 +56,7 @@ function WeekPlan(): ReactElement {
     >
       <PaceAdvice />
       {isPaused ? (
-        <PlanPaused isExamDay={today === profile.examDate} />
+        <PlanPaused profile={profile} today={today} />
       ) : (
         <PlanDays week={week} profile={profile} />
       )}

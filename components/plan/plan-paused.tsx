@@ -2,16 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
+import type { Profile } from "@/shared/study/records";
+import { isExamDay } from "@/shared/study/today";
+import type { Day } from "@/shared/time/day";
 
 /** Stands where the tasks would be, on the exam day and after it. */
 export function PlanPaused({
-  isExamDay,
+  profile,
+  today,
 }: {
-  isExamDay: boolean;
+  profile: Profile;
+  today: Day;
 }): ReactElement {
   const { t } = useTranslation("study");
   const navigation = useNavigation();
-  if (isExamDay)
+  if (isExamDay(profile, today))
     return (
       <EmptyState
         icon="emoji-events"

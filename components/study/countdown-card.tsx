@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
 import type { Profile } from "@/shared/study/records";
-import { daysLeft } from "@/shared/study/today";
+import { daysLeft, isExamDay } from "@/shared/study/today";
 import type { Day } from "@/shared/time/day";
 
 interface CountdownCardProps {
@@ -23,7 +23,9 @@ export function CountdownCard({
   const { t } = useTranslation("study");
   const format = useFormat();
   const count = daysLeft(profile, today);
-  const arrived = count === 0 ? t("countdown.examDay") : t("countdown.over");
+  const arrived = isExamDay(profile, today)
+    ? t("countdown.examDay")
+    : t("countdown.over");
   return (
     <Card
       tint="primary"
