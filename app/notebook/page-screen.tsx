@@ -19,8 +19,8 @@ import type { PageContent } from "@/lib/notebook/page-content";
 export function PageScreen({
   route,
 }: ScreenProps<NotebookParams, "Page">): ReactElement {
-  const { pageId, questionId } = route.params;
-  const content = usePageContent(pageId);
+  const { pageId, questionId, paper } = route.params;
+  const content = usePageContent(pageId, paper === "blank");
   return content ? (
     <OpenPage key={pageId} content={content} questionId={questionId} />
   ) : (

@@ -5,7 +5,8 @@ import {
 } from "@/app/navigation/screen-table";
 
 export type NotebookParams = {
-  Page: { pageId: string; questionId?: string };
+  /** `paper` opens a page that is saved only with its first change. */
+  Page: { pageId: string; questionId?: string; paper?: "blank" };
 };
 
 export const notebookScreens: ScreenTable<NotebookParams> = {

@@ -62,6 +62,7 @@ export const PageBar = memo(function PageBar({
       {isMenuOpen && (
         <PageMenu
           pageId={page.id}
+          unsaved={page}
           onClose={() => setMenuOpen(false)}
           onDelete={leave}
         />

@@ -8,10 +8,12 @@ import { useDeletePage } from "@/hooks/notebook/use-delete-page";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useStore } from "@/hooks/sync/use-store";
 import { asTitle } from "@/lib/notebook/create-pages";
-import { MAX_TITLE_LENGTH } from "@/shared/notebook/records";
+import { MAX_TITLE_LENGTH, type NotebookPage } from "@/shared/notebook/records";
 
 interface PageMenuProps {
   pageId: string;
+  /** Stands for a page that is not in the store yet. */
+  unsaved?: NotebookPage;
   onClose: () => void;
   onDelete?: () => void;
 }
@@ -19,13 +21,14 @@ interface PageMenuProps {
 /** Renames or deletes a page. A name that was typed is kept however the sheet is closed. */
 export function PageMenu({
   pageId,
+  unsaved,
   onClose,
   onDelete = onClose,
 }: PageMenuProps): ReactElement | null {
   const { t } = useTranslation(["notebook", "common"]);
   const store = useStore();
   const deletePage = useDeletePage();
-  const page = useRecord("notebookPage", pageId);
+  const page = useRecord("notebookPage", pageId) ?? unsaved;
   const [typed, setTyped] = useState<string>();
 
   function save(): void {

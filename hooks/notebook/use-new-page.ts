@@ -3,12 +3,9 @@ import { useState } from "react";
 import { useMediaPicker } from "@/hooks/media/use-media-picker";
 import { useNotebook } from "@/hooks/notebook/use-notebook";
 import { showError } from "@/lib/feedback/toast";
+import { newId } from "@/lib/ids";
 import { isOnline } from "@/lib/network/connection";
-import {
-  createPage,
-  createPhotoPage,
-  importPdf,
-} from "@/lib/notebook/create-pages";
+import { createPhotoPage, importPdf } from "@/lib/notebook/create-pages";
 import { AppError } from "@/shared/api/error";
 
 export type PageSource = "blank" | "camera" | "gallery" | "pdf";
@@ -28,8 +25,9 @@ export function useNewPage(): NewPage {
   const [lastSource, setLastSource] = useState<PageSource | null>(null);
   const [isImporting, setImporting] = useState(false);
 
-  async function create(source: PageSource): Promise<string | undefined> {
-    if (source === "blank") return createPage(notebook.store);
+  async function create(
+    source: Exclude<PageSource, "blank">,
+  ): Promise<string | undefined> {
     if (source === "pdf" && !isOnline())
       throw new AppError(0, "offline", "The backend renders a PDF's pages");
     const picked = await media.pick(source);
@@ -42,6 +40,8 @@ export function useNewPage(): NewPage {
 
   return {
     open(source) {
+      if (source === "blank")
+        return navigation.navigate("Page", { pageId: newId(), paper: source });
       setLastSource(source);
       create(source)
         .then((pageId) => pageId && navigation.navigate("Page", { pageId }))

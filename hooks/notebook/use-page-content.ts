@@ -2,11 +2,20 @@ import { useMemo } from "react";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
 import type { PageContent } from "@/lib/notebook/page-content";
 import { inkLayers } from "@/shared/notebook/ink";
-import { readingId } from "@/shared/notebook/records";
+import { newPage, readingId } from "@/shared/notebook/records";
 
-/** Undefined while loading, and null if there is no such page. */
-export function usePageContent(pageId: string): PageContent | null | undefined {
-  const page = useRecord("notebookPage", pageId);
+/** Undefined while loading, and null if there is no such page, unless it `startsBlank`. */
+export function usePageContent(
+  pageId: string,
+  startsBlank: boolean,
+): PageContent | null | undefined {
+  const saved = useRecord("notebookPage", pageId);
+  const blank = useMemo(
+    () => ({ ...newPage(new Date()), id: pageId, updatedAt: 0 }),
+    [pageId],
+  );
+  const isUnsaved = startsBlank && saved === null;
+  const page = isUnsaved ? blank : saved;
   const reading = useRecord("pageReading", readingId(pageId));
   const batches = useRecords("inkBatch", pageId);
   const textBoxes = useRecords("textBox", pageId);
@@ -26,5 +35,15 @@ export function usePageContent(pageId: string): PageContent | null | undefined {
     !items
   )
     return undefined;
-  return { page, reading, batches, layers, textBoxes, marks, notes, items };
+  return {
+    page,
+    isUnsaved,
+    reading,
+    batches,
+    layers,
+    textBoxes,
+    marks,
+    notes,
+    items,
+  };
 }

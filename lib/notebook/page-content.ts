@@ -7,6 +7,8 @@ import type { Stored } from "@/shared/sync/kinds";
 /** A page with all of its records. */
 export interface PageContent {
   page: Stored<"notebookPage">;
+  /** True for blank paper until something is put on it. */
+  isUnsaved: boolean;
   reading: PageReading | null;
   batches: readonly SavedBatch[];
   layers: readonly InkLayer[];

@@ -26,7 +26,7 @@ interface History {
 
 type EditedContent = Pick<
   PageContent,
-  "page" | "batches" | "marks" | "textBoxes" | "notes"
+  "page" | "isUnsaved" | "batches" | "marks" | "textBoxes" | "notes"
 >;
 
 /** Saves each change to a page at once, and remembers how to take it back. */
@@ -124,6 +124,10 @@ export class PageEditor {
     const batches = this.ink
       .takeUnsaved()
       .map<Write>(({ id, ...fields }) => ({ kind: "inkBatch", id, fields }));
-    void this.store.write([...batches, ...records]);
+    const writes = [...batches, ...records];
+    const { page, isUnsaved } = this.content();
+    if (isUnsaved && writes.length > 0)
+      writes.push({ kind: "notebookPage", id: page.id, fields: page });
+    void this.store.write(writes);
   }
 }

@@ -11,6 +11,7 @@ import {
   touchScreenOf,
   write,
 } from "./support/canvas";
+import { button, press } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 const threeLines = [200, 300, 400].map((y) =>
@@ -156,4 +157,27 @@ test("a page is renamed, deleted, and brought back with its ink", async ({
   await page.getByRole("button", { name: "Undo" }).click();
   await page.getByRole("button", { name: /^Işık notları/ }).click();
   await expectStrokes(page, 3);
+});
+
+test("blank paper joins the list only once it is written on or named", async ({
+  page,
+}) => {
+  await openAsNewStudent(page);
+  await openBlankPage(page);
+  await press(page, "Back");
+  await expect(page.getByText("No pages yet")).toBeVisible();
+
+  await press(page, "Blank page");
+  await press(page, "Page options");
+  await page.getByRole("textbox").fill("Türev");
+  await press(page, "Save");
+  await press(page, "Back");
+  await press(page, "Blank page");
+  await drag(page, [
+    { x: 60, y: 220 },
+    { x: 160, y: 260 },
+  ]);
+  await press(page, "Back");
+  await expect(button(page, /^Options/)).toHaveCount(2);
+  await expect(button(page, /^Türev/)).toBeVisible();
 });
