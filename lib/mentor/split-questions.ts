@@ -32,7 +32,7 @@ function cut(lines: Line[], findStart: FindStart): QuestionNote[] {
     const start = findStart(line);
     if (start) {
       // A closing summary names each question again.
-      current = notes.get(start.questionNumber) ?? [];
+      if (notes.size > 0) current = notes.get(start.questionNumber) ?? [];
       notes.set(start.questionNumber, current);
       current.push("", start.text.trim());
     } else if (line.heading?.type !== "other" || line.heading.rest) {
@@ -50,7 +50,7 @@ function cut(lines: Line[], findStart: FindStart): QuestionNote[] {
     .filter(({ text }) => text !== "");
 }
 
-/** One note for each question that an answer covers. The greeting before the first is left out. */
+/** One note for each question that an answer covers. What comes before the first opens its note. */
 export function splitQuestions(answer: string): QuestionNote[] {
   const lines = linesOf(answer);
   const headed = cut(lines, atQuestionHeading);

@@ -84,9 +84,17 @@ describe("cards", () => {
 describe("splitting into questions", () => {
   test("gives each question its own steps, under its printed number", () => {
     const answer =
-      "Bakalım.\n\n## Soru 7\n### 1. adım: Böl\nx\n\n---\n**8. Soru:** y\n\nSoru 7: C";
+      "## Soru 7\n### 1. adım: Böl\nx\n\n---\n**8. Soru:** y\n\nSoru 7: C";
     expect(splitQuestions(answer)).toEqual([
       { questionNumber: 7, text: "### 1. adım: Böl\nx\n\nC" },
+      { questionNumber: 8, text: "y" },
+    ]);
+  });
+
+  test("keeps what comes before the first question, in its note", () => {
+    const answer = "Kural: üsler toplanır.\n## Soru 7\nx\n## Soru 8\ny";
+    expect(splitQuestions(answer)).toEqual([
+      { questionNumber: 7, text: "Kural: üsler toplanır.\n\nx" },
       { questionNumber: 8, text: "y" },
     ]);
   });
