@@ -16,6 +16,7 @@ import {
   chatParamsSchema,
   useChat,
 } from "@/hooks/mentor/use-chat";
+import { useLeaveChat } from "@/hooks/mentor/use-leave-chat";
 
 export function ConversationScreen({
   route,
@@ -43,6 +44,7 @@ function OpenChat(params: ChatParams): ReactElement {
     ),
   );
   const { conversation } = chat;
+  const leave = useLeaveChat();
   const hasTurns = useStore(
     conversation.state,
     ({ turns }) => turns.length > 0,
@@ -62,7 +64,7 @@ function OpenChat(params: ChatParams): ReactElement {
   return (
     <Screen
       scroll={false}
-      header={<ChatBar conversation={conversation} />}
+      header={<ChatBar conversation={conversation} onLeave={leave} />}
       footer={(hasTurns || !params.threadId) && <Composer chat={chat} />}
     >
       {content()}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -7,19 +6,20 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TopBar } from "@/components/ui/top-bar";
 import type { Conversation } from "@/lib/mentor/conversation";
 
-export function ChatBar({
-  conversation,
-}: {
+interface ChatBarProps {
   conversation: Conversation;
-}): ReactElement {
+  onLeave: () => void;
+}
+
+export function ChatBar({ conversation, onLeave }: ChatBarProps): ReactElement {
   const { t } = useTranslation("mentor");
-  const navigation = useNavigation();
   const title = useStore(conversation.state, (state) => state.title);
   const [isEditing, setEditing] = useState(false);
   return (
     <>
       <TopBar
         title={title || t("title")}
+        onBack={onLeave}
         action={
           !!title && (
             <IconButton
@@ -34,7 +34,7 @@ export function ChatBar({
         <ThreadSheet
           thread={{ id: conversation.threadId, title }}
           onClose={() => setEditing(false)}
-          onDeleted={() => navigation.goBack()}
+          onDeleted={onLeave}
         />
       )}
     </>
