@@ -3,66 +3,75 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { aboutLooks } from "@/components/mentor/about-looks";
-import { Picture } from "@/components/mentor/picture";
+import { CropPicture } from "@/components/mistakes/crop-picture";
+import { taskLook } from "@/components/plan/task-look";
 import { Row, RowGroup } from "@/components/ui/row";
-import { useRecord } from "@/hooks/sync/use-records";
+import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import { useFormat } from "@/hooks/ui/use-format";
-import { topicNameOf } from "@/lib/mentor/starters";
+import { topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";
-import { resolveItem } from "@/shared/mistakes/mistake";
+import type { Work } from "@/shared/plan/task";
+import { findTopic } from "@/shared/syllabus/syllabus";
 
-function MistakeCard({ id }: { id: string }): ReactElement | null {
+const PICTURE_HEIGHT = 200;
+
+function MistakeCard({ about }: { about: About }): ReactElement | null {
   const { t } = useTranslation("mentor");
-  const item = useRecord("mistakeItem", id);
-  const crop = useRecord("mistakeCrop", id);
-  if (!item) return null;
-  const { imagePath, questionText, answer, topicId } = resolveItem(item, crop);
+  const mistake = useAboutMistake(about);
+  if (!mistake) return null;
+  const { pictures, covers, questionText, answer, topicId } = mistake;
+  const picture = pictures.at(-1);
   return (
     <RowGroup>
       <Row
         {...aboutLooks.mistake}
-        title={topicNameOf({ topicId }) ?? t("about.mistake")}
+        title={findTopic(topicId ?? "")?.name ?? t("about.mistake")}
         caption={answer ? t("about.storedAnswer", { answer }) : undefined}
       />
-      {!!(imagePath || questionText) && (
-        <View className={imagePath ? "items-center p-3" : "p-3"}>
-          {imagePath ? (
-            <Picture
-              attachment={{
-                fileId: imagePath,
-                type: "image",
-                pages: 1,
-                pick: null,
-              }}
-              maxHeight={200}
-            />
-          ) : (
-            <RichText text={questionText} size="body" />
-          )}
+      {picture && (
+        <View className="items-center bg-paper p-2">
+          <View
+            className="w-full"
+            style={{ maxWidth: PICTURE_HEIGHT * picture.aspect }}
+          >
+            <CropPicture picture={picture} covers={covers} />
+          </View>
+        </View>
+      )}
+      {!picture && !!questionText && (
+        <View className="p-3">
+          <RichText text={questionText} size="body" />
         </View>
       )}
     </RowGroup>
   );
 }
 
-/** What the chat was opened from. */
-export function AboutCard({ about }: { about: About }): ReactElement {
-  const { t } = useTranslation("mentor");
+function TaskCard({ task }: { task: Work }): ReactElement {
+  const { t } = useTranslation("study");
   const format = useFormat();
-  if (about.type === "mistake") return <MistakeCard id={about.mistakeId} />;
+  const { title, source, detail } = taskLook(task, t);
+  const facts = [source, detail, format.duration(task.minutes)];
   return (
     <RowGroup>
       <Row
-        {...aboutLooks[about.type]}
-        title={topicNameOf(about) ?? t("about.task")}
-        caption={
-          about.type === "task"
-            ? t(`about.${about.kind}`, {
-                duration: format.duration(about.minutes),
-              })
-            : t("about.topic")
-        }
+        {...aboutLooks.task}
+        title={title}
+        caption={facts.filter(Boolean).join(" · ")}
       />
     </RowGroup>
   );
+}
+
+/** What the chat was opened from. */
+export function AboutCard({ about }: { about: About }): ReactElement | null {
+  const { t } = useTranslation("mentor");
+  if (about.type === "mistake") return <MistakeCard about={about} />;
+  if (about.type === "task") return <TaskCard task={about} />;
+  const title = topicNameOf(about);
+  return title ? (
+    <RowGroup>
+      <Row {...aboutLooks.topic} title={title} caption={t("about.topic")} />
+    </RowGroup>
+  ) : null;
 }

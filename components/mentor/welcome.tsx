@@ -6,8 +6,10 @@ import { AboutCard } from "@/components/mentor/about-card";
 import { Chip } from "@/components/ui/chip";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
+import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import type { Chat } from "@/hooks/mentor/use-chat";
-import { type Starter, startersFor, topicNameOf } from "@/lib/mentor/starters";
+import { type Starter, startersFor, uncovered } from "@/lib/mentor/starters";
+import { topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";
 
 export function Welcome({
@@ -23,14 +25,17 @@ export function Welcome({
     draft.state,
     (state) => !!(state.attachment ?? state.upload),
   );
+  const mistake = useAboutMistake(about);
+  const work = mistake && uncovered(mistake);
 
-  function start(starter: Starter): void {
-    const text = t(`starters.${starter}.message`, {
-      topic: topicNameOf(about),
-    });
-    if (!hasAttachment) return chat.ask(text);
+  function sendWithFile(text: string): void {
     draft.write(`${text} ${draft.state.getState().text.replace(text, "")}`);
     chat.sendDraft();
+  }
+
+  function start(starter: Starter): void {
+    const send = hasAttachment ? sendWithFile : chat.ask;
+    send(t(`starters.${starter}.message`, { topic: topicNameOf(about) }));
   }
 
   return (
@@ -60,6 +65,15 @@ export function Welcome({
               onPress={() => start(starter)}
             />
           ))}
+          {work && !hasAttachment && (
+            <Chip
+              label={t("welcome.showWork")}
+              onPress={() => {
+                draft.setAttachment(work);
+                sendWithFile(t("starters.slip.message"));
+              }}
+            />
+          )}
         </View>
       </View>
       <Text variant="caption" className="text-center">

@@ -55,7 +55,7 @@ function TickableRow({ task }: TaskProps): ReactElement {
   const { t } = useTranslation("study");
   const navigation = useNavigation();
   const store = useStore();
-  const { id, topicId, kind, minutes, done } = task;
+  const { id, topicId, kind, minutes, covers, done } = task;
   const look = taskLook(task, t);
   return (
     <View>
@@ -80,7 +80,7 @@ function TickableRow({ task }: TaskProps): ReactElement {
           label={t("task.ask", { name: look.title })}
           onPress={() =>
             navigation.navigate("Conversation", {
-              about: { type: "task", topicId, kind, minutes },
+              about: { type: "task", topicId, kind, minutes, covers },
             })
           }
         />

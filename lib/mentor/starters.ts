@@ -1,5 +1,8 @@
+import type { Attachment } from "@/lib/mentor/turns";
+import { topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";
-import { findTopic } from "@/shared/syllabus/syllabus";
+import type { ResolvedItem } from "@/shared/mistakes/mistake";
+import { coversOn, isCut } from "@/shared/mistakes/picture";
 
 const STARTERS = {
   anything: ["today", "weak", "explain", "net", "quiz", "focus"],
@@ -13,13 +16,6 @@ const STARTERS = {
 
 export type Starter = (typeof STARTERS)[keyof typeof STARTERS][number];
 
-export function topicNameOf(
-  about: { topicId: string | null } | About | undefined,
-): string | undefined {
-  const id = about && "topicId" in about ? about.topicId : null;
-  return id ? findTopic(id)?.name : undefined;
-}
-
 /** First messages that fit what the chat is about. */
 export function startersFor(
   about: About | undefined,
@@ -30,4 +26,17 @@ export function startersFor(
   if (about.type === "mistake") return STARTERS.mistake;
   if (!topicNameOf(about)) return STARTERS.untitledTask;
   return STARTERS[about.type === "task" ? about.kind : "study"];
+}
+
+/** A mistake's picture with its covers lifted. Null where nothing on it is covered. */
+export function uncovered({
+  pictures,
+  covers,
+}: ResolvedItem): Attachment | null {
+  const picture = pictures.findLast(
+    (each) => coversOn(each, covers).length > 0,
+  );
+  if (!picture?.fileId) return null;
+  const pick = isCut(picture) ? null : { page: 1, box: picture.box };
+  return { fileId: picture.fileId, type: "image", pages: 1, pick };
 }

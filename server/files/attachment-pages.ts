@@ -1,4 +1,4 @@
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Region, type Sharp } from "sharp";
 import { toJpeg } from "@/server/files/image";
 import { withPdf } from "@/server/files/pdf";
 import { drawPage } from "@/server/files/pdf-page";
@@ -14,6 +14,8 @@ export interface AttachmentView {
   page?: number;
   /** Only this part of the page, in fractions. */
   box?: Box;
+  /** Parts of a photo to paint white, in fractions. */
+  covers?: Box[];
   /** The most pixels on an image's long side. */
   longSide?: number;
 }
@@ -36,13 +38,38 @@ function pixelSpan(
   return [first, Math.max(end - first, 1)];
 }
 
+function regionOf(
+  { x, y, w, h }: Box,
+  size: { width: number; height: number },
+): Region {
+  const [left, width] = pixelSpan(x, w, size.width);
+  const [top, height] = pixelSpan(y, h, size.height);
+  return { left, top, width, height };
+}
+
 async function cut(image: Sharp, box?: Box): Promise<Sharp> {
   if (!box) return image;
   const size = await image.metadata();
-  const { x, y, w, h } = padBox(box, BOX_MARGIN);
-  const [left, width] = pixelSpan(x, w, size.width);
-  const [top, height] = pixelSpan(y, h, size.height);
-  return image.extract({ left, top, width, height });
+  return image.extract(regionOf(padBox(box, BOX_MARGIN), size));
+}
+
+async function paintOver(image: Sharp, covers: Box[]): Promise<Sharp> {
+  if (covers.length === 0) return image;
+  const size = await image.metadata();
+  const raw = { width: size.width, height: size.height, channels: 3 } as const;
+  const pixels = await image
+    .flatten({ background: "white" })
+    .toColourspace("srgb")
+    .raw()
+    .toBuffer();
+  for (const cover of covers) {
+    const { left, top, width, height } = regionOf(cover, size);
+    for (let row = top; row < top + height; row++) {
+      const start = (row * raw.width + left) * raw.channels;
+      pixels.fill(255, start, start + width * raw.channels);
+    }
+  }
+  return sharp(pixels, { raw });
 }
 
 export async function attachmentPages({
@@ -50,12 +77,13 @@ export async function attachmentPages({
   content,
   page,
   box,
+  covers = [],
   longSide,
 }: AttachmentView & { type: FileType; content: Uint8Array }): Promise<
   AttachmentPage<Uint8Array>[]
 > {
   if (type === "image") {
-    const image = await cut(sharp(content), box);
+    const image = await cut(await paintOver(sharp(content), covers), box);
     return [{ ...(await toJpeg(image, longSide)), text: "" }];
   }
   return withPdf(content, async ({ pages, withPage }) => {

@@ -34,6 +34,7 @@ export const aboutSchema = z.discriminatedUnion("type", [
     topicId: recordIdSchema.nullable(),
     kind: taskSchema.shape.kind,
     minutes: taskSchema.shape.minutes,
+    covers: taskSchema.shape.covers,
   }),
   z.object({ type: z.literal("mistake"), mistakeId: recordIdSchema }),
 ]);

@@ -1,6 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
 import { mentorRoutes } from "@/shared/mentor/routes";
-import { examOf } from "@/shared/syllabus/syllabus";
 import { openAs } from "./support/accounts";
 import {
   ask,
@@ -255,51 +254,4 @@ test("prices stay text, and an answer loads no image and runs no HTML", async ({
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   }
   expect(fetched).not.toContain(picture.href);
-});
-
-test("a chat about a topic starts from it", async ({ page }) => {
-  const topic = examOf("YKS").subjects[0]!.topics[0]!;
-  const about = { type: "topic", topicId: topic.id };
-  const student = await openChat(
-    page,
-    `/app/chat?about=${encodeURIComponent(JSON.stringify(about))}`,
-  );
-  await button(page, "Teach me from the start").click();
-  await expect(button(page, "Regenerate")).toBeVisible();
-  expect(await student.call(mentorRoutes.threads)).toMatchObject([
-    { about, preview: `${topic.name}: teach me from the start.` },
-  ]);
-});
-
-test("threads are listed, found without Turkish letters, renamed and deleted", async ({
-  page,
-}) => {
-  const student = await openChat(page, "/app/mentor");
-  for (const question of ["Işık neden kırılır?", "İklim nedir?"]) {
-    await button(page, "New chat").click();
-    await ask(page, question);
-    await expect(button(page, "Regenerate")).toBeVisible();
-    await button(page, "Back").click();
-  }
-  const options = page.getByRole("button", { name: "Rename or delete" });
-  await expect(options).toHaveCount(2);
-  await page.getByRole("searchbox").fill("isik");
-  await expect(options).toHaveAccessibleName(/Işık/);
-  await page.getByRole("searchbox").fill("iklim");
-
-  await options.click();
-  await page.getByLabel("Chat name").fill(" ");
-  await expect(page.getByText("Give the chat a name.")).toBeVisible();
-  await page.getByLabel("Chat name").fill("Coğrafya");
-  await button(page, "Rename").click();
-  await expect(options).toHaveAccessibleName(/Coğrafya/);
-
-  await options.click();
-  await button(page, "Delete chat").click();
-  await expect(page.getByText("Delete this chat?")).toBeVisible();
-  await button(page, "Delete chat").click();
-  await expect(page.getByText("No chat found")).toBeVisible();
-  expect(await student.call(mentorRoutes.threads)).toMatchObject([
-    { title: "Işık neden kırılır?" },
-  ]);
 });

@@ -1,7 +1,7 @@
 import { clip, oneLine } from "@/server/mentor/text";
 import type { FileType } from "@/shared/files/routes";
+import { coveredBy, topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";
-import { findTopic } from "@/shared/syllabus/syllabus";
 import type { Language } from "@/shared/text/language";
 
 const TITLE_LENGTH = 60;
@@ -26,13 +26,13 @@ export function titleOfQuestion(question: {
   about?: About | null;
 }): string {
   const { text, language, fileType, about } = question;
-  const topicId = about?.type === "mistake" ? null : about?.topicId;
-  const topic = topicId ? findTopic(topicId) : undefined;
-  if (topic) return clip(topic.name, TITLE_LENGTH);
+  const topic = topicNameOf(about);
+  if (topic) return clip(topic, TITLE_LENGTH);
   if (fileType && text.length < SHORTEST_CAPTION) {
     return attachmentTitles[language][fileType];
   }
-  return clip(oneLine(text), TITLE_LENGTH);
+  const parts = [coveredBy(about), oneLine(text)].filter(Boolean);
+  return clip(parts.join(": "), TITLE_LENGTH);
 }
 
 /** The first sentence, in which the mentor names the idea. Null if it is no use as a title. */

@@ -1,15 +1,13 @@
 import { LRUCache } from "lru-cache";
 import type { Context } from "@/server/feature";
 import { type Attachment, loadAttachment } from "@/server/files/attachment";
+import type { AttachmentView } from "@/server/files/attachment-pages";
 import { MentorError } from "@/server/mentor/failure";
 import { FULL_SIDE, type Page } from "@/server/mentor/prompt/material";
 import { hasCode } from "@/shared/api/error";
-import type { Box } from "@/shared/geometry/box";
 
-export interface PageSource {
+export interface PageSource extends Omit<AttachmentView, "longSide"> {
   fileId: string;
-  page?: number;
-  box?: Box;
 }
 
 /** A student's files as pages. Every follow-up sends them again, so they are kept for a while. */

@@ -53,7 +53,7 @@ export function describeTask(task: Work): string {
   const activities: Record<Activity, string> = {
     topic: `${verbs[kind]} ${topicName(topicId) ?? "a topic"}`,
     mock: `sit a mock exam ${mockName(covers)}`.trim(),
-    mockReview: "go over the mock exam",
+    mockReview: `go over the mock exam ${mockName(covers)}`.trim(),
     recap: `review ${findSubject(covers)?.name}`,
     mistakes: "solve the due questions in the mistake notebook",
   };

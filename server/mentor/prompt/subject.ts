@@ -1,18 +1,20 @@
 import type { Database } from "@/server/database/database";
+import type { PageSource } from "@/server/mentor/prompt/attachments";
 import { inert } from "@/server/mentor/prompt/parts";
 import { describeTask, topicName } from "@/server/mentor/prompt/student-facts";
 import { clip } from "@/server/mentor/text";
 import { readRecord } from "@/server/sync/read";
-import type { Box } from "@/shared/geometry/box";
 import type { About } from "@/shared/mentor/messages";
 import { resolveItem } from "@/shared/mistakes/mistake";
+import { boxInFrame, coversOn, isCut } from "@/shared/mistakes/picture";
+import type { Area, Picture } from "@/shared/mistakes/records";
 
 /** What a thread was opened from, as its first message shows it to the model. */
 export interface Subject {
   note: string;
   /** The student's own stored words. */
   quoted: string;
-  pictures: { fileId: string; box?: Box }[];
+  pictures: PageSource[];
 }
 
 const QUOTED_LENGTH = 3000;
@@ -24,6 +26,16 @@ function noteOnly(note: string): Subject {
 function quote(name: string, text: string): string {
   if (!text) return "";
   return `<attachment name="${name}">${inert(clip(text, QUOTED_LENGTH))}</attachment>\n`;
+}
+
+/** The model sees a picture as the student does: what they covered stays covered. */
+function asShown(picture: Picture, allCovers: Area[]): PageSource[] {
+  const { fileId, box } = picture;
+  if (!fileId) return [];
+  const covers = coversOn(picture, allCovers).map((cover) => cover.box);
+  return isCut(picture)
+    ? [{ fileId, covers: covers.map((cover) => boxInFrame(box, cover)) }]
+    : [{ fileId, box, covers }];
 }
 
 async function readMistake(
@@ -49,11 +61,9 @@ async function readMistake(
     quoted:
       quote("question", mistake.questionText) +
       quote("student's note", mistake.note),
-    pictures: mistake.pictures.flatMap(({ fileId, sheet, box }) => {
-      if (!fileId) return [];
-      const isStillUncut = fileId === sheet;
-      return isStillUncut ? { fileId, box } : { fileId };
-    }),
+    pictures: mistake.pictures.flatMap((picture) =>
+      asShown(picture, mistake.covers),
+    ),
   };
 }
 

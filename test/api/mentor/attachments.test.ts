@@ -5,6 +5,7 @@ import { mentorRoutes } from "@/shared/mentor/routes";
 import { ask, newQuestion, threadOf } from "@/test/support/chat";
 import { httpTransport, memoryAccount } from "@/test/support/device";
 import { pageFixture, upload } from "@/test/support/files";
+import { mistakeWrites } from "@/test/support/mistakes";
 import { startTestServer } from "@/test/support/server";
 
 const model = await startScriptedModel();
@@ -21,13 +22,13 @@ async function promptFor(question: ReturnType<typeof newQuestion>) {
 }
 
 function imageOf(url = "") {
-  return sharp(Buffer.from(url.split(",")[1]!, "base64")).metadata();
+  return sharp(Buffer.from(url.split(",")[1]!, "base64"));
 }
 
 test("a HEIC photo reaches the model as a JPEG, and again with a follow-up", async () => {
   const question = newQuestion({ fileId: photo.id });
   const first = await promptFor(question);
-  expect(await imageOf(first[1]?.images[0])).toMatchObject({
+  expect(await imageOf(first[1]?.images[0]).metadata()).toMatchObject({
     format: "jpeg",
     height: 1280,
   });
@@ -43,7 +44,7 @@ test("a picked question is cut out of its photo, after its passage", async () =>
   };
   const [, asked] = await promptFor(newQuestion({ fileId: photo.id, pick }));
   expect(asked?.images).toHaveLength(2);
-  const { width, height } = await imageOf(asked?.images[1]);
+  const { width, height } = await imageOf(asked?.images[1]).metadata();
   expect(width).toBeGreaterThan(2 * height);
   expect(asked?.text).toContain("question 2");
 });
@@ -105,6 +106,42 @@ test("a mistake brings its crop, its stored answer and the student's note", asyn
   const unknown = newQuestion({ about: { type: "mistake", mistakeId: "m2" } });
   expect((await ask(student, unknown)).outcome).toBe("attachment_missing");
 });
+
+test.each(["cut out", "still on its page"])(
+  "what the student covered on a mistake that is %s stays covered",
+  async (state) => {
+    const black = sharp({
+      create: { width: 400, height: 400, channels: 3, background: "black" },
+    });
+    const { id: fileId } = await upload(
+      student,
+      await black.toColourspace("b-w").png().toBuffer(),
+    );
+    const sheet = state === "cut out" ? "page" : fileId;
+    const box = { x: 0.5, y: 0.5, w: 0.4, h: 0.4 };
+    const lowerHalf = { x: 0.4, y: 0.7, w: 0.6, h: 0.3 };
+    const writes = mistakeWrites(
+      1,
+      { pageId: fileId, covers: [{ sheet, box: lowerHalf }] },
+      { sheet, box, fileId, aspect: 1 },
+    );
+    const device = memoryAccount({ transport: httpTransport(student) });
+    await device.store.write(writes);
+    await device.sync.run();
+
+    const [, asked] = await promptFor(
+      newQuestion({ about: { type: "mistake", mistakeId: writes[0]!.id } }),
+    );
+    const rows = await imageOf(asked?.images[0])
+      .resize(1, 10, { fit: "fill" })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect([...rows].map((shade) => Math.round(shade / 255)).join("")).toBe(
+      "0000011111",
+    );
+  },
+);
 
 test("a model without vision reads a PDF's text, and says that it cannot read a photo", async ({
   onTestFinished,

@@ -112,6 +112,14 @@ test("the model is told the language, the chat's task, and that a question is a 
   expect(again).toContain("asked this before");
 });
 
+test("a chat about a task with no topic tells the model what it covers", async () => {
+  const { id: covers, name } = examOf("LGS").subjects[0]!;
+  const [, asked] = await promptFor(student, {
+    about: { type: "task", topicId: null, kind: "review", minutes: 30, covers },
+  });
+  expect(asked).toContain(`review ${name}, 30 min`);
+});
+
 test("a prompt that the engine finds too long is sent again with less history", async () => {
   const { threadId } = newQuestion();
   for (let turn = 0; turn < 6; turn++)
