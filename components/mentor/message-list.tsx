@@ -71,6 +71,8 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
             isStreaming={row.isStreaming}
             isFolded={!!folded[row.key]}
             onFold={fold}
+            pagesTurnId={row.pagesTurnId}
+            act={act}
           />
         );
       }

@@ -2,30 +2,14 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { attachmentName } from "@/components/mentor/attachment-name";
+import { MessageBookmark } from "@/components/mentor/bookmarks";
 import { Picture } from "@/components/mentor/picture";
-import { QuietButton } from "@/components/mentor/quiet-button";
-import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
-import { useRecord } from "@/hooks/sync/use-records";
 import type { Asked } from "@/lib/mentor/turns";
 
 type BubbleProps = Asked & { act: Act };
-
-function MistakeButton({ id, attachment, act }: BubbleProps): ReactElement {
-  const { t } = useTranslation("mentor");
-  const isAdded = !!useRecord("mistakeItem", id);
-  const Control = attachment ? QuietButton : IconButton;
-  return (
-    <Control
-      icon={isAdded ? "bookmark-added" : "bookmark-border"}
-      color={isAdded ? "success" : "muted"}
-      label={t(isAdded ? "actions.inMistakes" : "actions.addMistake")}
-      onPress={() => act("addMistake", id)}
-    />
-  );
-}
 
 export const QuestionBubble = memo(function QuestionBubble(
   props: BubbleProps,
@@ -45,7 +29,7 @@ export const QuestionBubble = memo(function QuestionBubble(
       )}
       {!!text && (
         <View className="w-full flex-row items-end justify-end">
-          {!attachment && !intent && <MistakeButton {...props} />}
+          {!attachment && !intent && <MessageBookmark {...props} />}
           <View className="max-w-[80%] rounded-[20px] rounded-br-md bg-brand px-4 py-[11px]">
             <Text
               selectable
@@ -58,7 +42,7 @@ export const QuestionBubble = memo(function QuestionBubble(
           </View>
         </View>
       )}
-      {attachment && <MistakeButton {...props} />}
+      {attachment && <MessageBookmark {...props} />}
     </View>
   );
 });

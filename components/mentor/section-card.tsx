@@ -2,11 +2,13 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
+import { QuestionBookmark } from "@/components/mentor/bookmarks";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useFormat } from "@/hooks/ui/use-format";
 import type { Section } from "@/lib/mentor/answer-sections";
 
@@ -15,6 +17,8 @@ interface SectionProps extends Section {
   isStreaming: boolean;
   isFolded: boolean;
   onFold: (id: string) => void;
+  pagesTurnId: string | null;
+  act: Act;
 }
 
 function Title({ title, body, isStreaming }: SectionProps): ReactElement {
@@ -76,15 +80,17 @@ function Result(section: SectionProps): ReactElement {
 
 function QuestionStart(section: SectionProps): ReactElement {
   const { t } = useTranslation("mentor");
+  const { number, pagesTurnId, act } = section;
   return (
-    <View className="gap-2 pt-2">
-      <View
-        role="heading"
-        aria-level={2}
-        className="flex-row items-center gap-2"
-      >
-        <Badge label={t("question", { number: section.number })} />
+    <View className="gap-1">
+      <View className="min-h-11 flex-row items-center gap-2">
+        <View role="heading" aria-level={2}>
+          <Badge label={t("question", { number })} />
+        </View>
         <View className="h-px flex-1 bg-border" />
+        {!!pagesTurnId && !!number && (
+          <QuestionBookmark turnId={pagesTurnId} number={number} act={act} />
+        )}
       </View>
       {!!section.title && <Title {...section} />}
       <Body {...section} />

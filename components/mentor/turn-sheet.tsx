@@ -53,12 +53,10 @@ export function TurnSheet({
     );
   }
   if (!attachment) return null;
-  if (type === "addMistake") {
+  if (type === "pickMistake") {
     const add = (pick: PickedQuestion): void => {
       onClose();
-      addMistake({ ...turn, attachment: { ...attachment, pick } }).catch(
-        showError,
-      );
+      addMistake(turn, pick).catch(showError);
     };
     return (
       <QuestionPicker

@@ -3,8 +3,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useChats } from "@/hooks/mentor/use-chats";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
-import { imageIdOf, questionsOn } from "@/lib/mentor/attachment-pages";
 import type { Attachment } from "@/lib/mentor/turns";
 import type { PickedQuestion } from "@/shared/mentor/messages";
 
@@ -12,11 +12,12 @@ export function usePageUri(
   attachment: Attachment | null,
   page: number,
 ): string | undefined {
+  const { pages } = useChats();
   const { data } = useQuery({
     queryKey: ["attachment-image", attachment?.fileId, page],
     queryFn:
       attachment?.type === "pdf"
-        ? () => imageIdOf(attachment, page)
+        ? () => pages.imageIdOf(attachment, page)
         : skipToken,
     staleTime: Infinity,
   });
@@ -28,9 +29,10 @@ export function useQuestionsOn(
   attachment: Attachment | null,
   page: number,
 ): UseQueryResult<PickedQuestion[]> {
+  const { pages } = useChats();
   return useQuery({
     queryKey: ["attachment-questions", attachment?.fileId, page],
-    queryFn: attachment ? () => questionsOn(attachment, page) : skipToken,
+    queryFn: attachment ? () => pages.questionsOn(attachment, page) : skipToken,
     staleTime: Infinity,
   });
 }

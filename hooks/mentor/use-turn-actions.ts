@@ -6,12 +6,13 @@ import type { Conversation } from "@/lib/mentor/conversation";
 import { attachmentFor, type Turn } from "@/lib/mentor/turns";
 
 export interface OpenSheet {
-  type: "view" | "more" | "addNote" | "split" | "addMistake";
+  type: "view" | "more" | "addNote" | "split" | "pickMistake";
   turn: Turn;
 }
 
-type Action = OpenSheet["type"] | "retry" | "regenerate";
-export type Act = (action: Action, turnId: string) => void;
+type Action = OpenSheet["type"] | "retry" | "regenerate" | "addMistake";
+/** `question` narrows the action to one printed number. */
+export type Act = (action: Action, turnId: string, question?: number) => void;
 
 interface TurnActions {
   act: Act;
@@ -25,12 +26,18 @@ export function useTurnActions(conversation: Conversation): TurnActions {
   const saveNotes = useSaveNotes(conversation);
   const running = useRef(new Set<string>());
 
-  async function run(action: Action, turn: Turn): Promise<void> {
+  async function run(
+    action: Action,
+    turn: Turn,
+    question?: number,
+  ): Promise<void> {
     if (action === "retry" || action === "regenerate")
       return conversation[action](turn.id);
-    const isOnOnePage =
-      turn.attachment?.pick || (turn.attachment?.pages ?? 1) === 1;
-    if (action === "addMistake" && isOnOnePage) return addMistake(turn);
+    if (action === "addMistake") {
+      if (!(await addMistake(turn, question)))
+        setSheet({ type: "pickMistake", turn });
+      return;
+    }
     const attachment = attachmentFor(conversation.turns, turn.id);
     if (action === "split" && attachment)
       return saveNotes(action, turn, { attachment });
@@ -38,12 +45,12 @@ export function useTurnActions(conversation: Conversation): TurnActions {
   }
 
   /** A second tap while the first is at work does nothing. */
-  function act(action: Action, turnId: string): void {
+  function act(action: Action, turnId: string, question?: number): void {
     const turn = conversation.turns.find(({ id }) => id === turnId);
-    const key = `${action} ${turnId}`;
+    const key = `${action} ${turnId} ${question}`;
     if (!turn || running.current.has(key)) return;
     running.current.add(key);
-    void run(action, turn)
+    void run(action, turn, question)
       .catch(showError)
       .finally(() => running.current.delete(key));
   }

@@ -1,8 +1,9 @@
 import { api } from "@/lib/api/client";
 import { newId } from "@/lib/ids";
+import { AttachmentPages } from "@/lib/mentor/attachment-pages";
 import { Conversation } from "@/lib/mentor/conversation";
 import { type DeviceCopy, deviceCopy } from "@/lib/mentor/device-copy";
-import { Draft } from "@/lib/mentor/draft";
+import { Draft, type SavedDraft } from "@/lib/mentor/draft";
 import type { Asked } from "@/lib/mentor/turns";
 import type { Account } from "@/lib/sync/account";
 import type { About, Thread } from "@/shared/mentor/messages";
@@ -10,11 +11,13 @@ import type { About, Thread } from "@/shared/mentor/messages";
 /** One account's conversations and drafts. They outlive their screens. */
 export class Chats {
   readonly savedThreads: DeviceCopy<Thread[]>;
+  readonly pages: AttachmentPages;
   private readonly conversations = new Map<string, Conversation>();
   private readonly drafts = new Map<string, Draft>();
 
   constructor(private readonly account: Account) {
     this.savedThreads = deviceCopy(account.cache, "threads");
+    this.pages = new AttachmentPages(account);
   }
 
   conversation(threadId: string): Conversation {
@@ -24,6 +27,7 @@ export class Chats {
         api,
         copy: deviceCopy(this.account.cache, `threads/${threadId}`),
         prepare: (asked, about) => this.prepare(asked, about),
+        onDeleted: () => this.forget(threadId),
       });
     this.conversations.set(threadId, conversation);
     return conversation;
@@ -32,9 +36,9 @@ export class Chats {
   draft(name: string): Draft {
     const known = this.drafts.get(name);
     if (known) return known;
-    const { cache, files } = this.account;
+    const { files } = this.account;
     const draft = new Draft({
-      copy: deviceCopy(cache, `drafts/${name}`),
+      copy: this.savedDraft(name),
       files,
       newId,
     });
@@ -54,9 +58,20 @@ export class Chats {
 
   /** Leaves nothing of a deleted thread on this device. */
   async forget(threadId: string): Promise<void> {
+    const draft = this.savedDraft(threadId);
+    const messages = [
+      await draft.read(),
+      ...(await this.conversation(threadId).clear()),
+    ];
     this.drafts.delete(threadId);
-    await deviceCopy(this.account.cache, `drafts/${threadId}`).write(null);
-    await this.conversation(threadId).forget();
+    await draft.write(null);
+    await this.pages.forget(
+      messages.flatMap((message) => message?.attachment ?? []),
+    );
+  }
+
+  private savedDraft(name: string): DeviceCopy<SavedDraft> {
+    return deviceCopy(this.account.cache, `drafts/${name}`);
   }
 
   /** A page or a mistake made on this device may still be waiting to be sent. */

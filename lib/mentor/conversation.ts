@@ -38,6 +38,8 @@ export interface ConversationParts {
   copy: DeviceCopy<SavedThread>;
   /** Gets to the server what the mentor will need to read. */
   prepare(asked: Asked, about: About | null): Promise<void>;
+  /** The server no longer has the thread. */
+  onDeleted(): Promise<void>;
 }
 
 /** One thread. Its answers are followed to their end whether or not a screen shows it. */
@@ -76,7 +78,7 @@ export class Conversation {
     try {
       await this.catchUp();
     } catch (loadError) {
-      if (hasCode(loadError, "not_found")) await this.forget();
+      if (hasCode(loadError, "not_found")) await this.parts.onDeleted();
       this.state.setState({ loadError });
       this.followUnfinished();
     }
@@ -147,9 +149,13 @@ export class Conversation {
     this.update(id, { reported: true });
   }
 
-  async forget(): Promise<void> {
+  /** Empties the thread on this device, and gives the turns that it held. */
+  async clear(): Promise<Turn[]> {
+    const saved = await this.parts.copy.read();
+    const held = [...this.turns, ...(saved?.turns ?? [])];
     this.state.setState(this.state.getInitialState());
     await this.parts.copy.write(null);
+    return held;
   }
 
   private async catchUp(): Promise<void> {

@@ -2,38 +2,59 @@ import { cutImage } from "@/lib/media/cut-image";
 import { newMistake } from "@/lib/mistakes/add";
 import type { Account } from "@/lib/sync/account";
 import type { Box } from "@/shared/geometry/box";
+import type { PickedQuestion } from "@/shared/mentor/messages";
 import { areaId, withMargin } from "@/shared/mistakes/crop";
 import { WHOLE } from "@/shared/mistakes/picture";
 import {
   EMPTY_CROP,
   MAX_RICH_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
+  type MistakeCrop,
   type Picture,
 } from "@/shared/mistakes/records";
+import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
 
 export interface ChatQuestion {
-  /** The student's message. The mistake takes its id. */
-  messageId: string;
+  /** The id of the student's message, or one from `idInMessage`. */
+  id: string;
   title: string;
   questionText: string;
   imageFileId: string | null;
-  /** The one question that was asked, of an image with several. Boxes are in fractions. */
-  pick?: { box: Box; passage?: Box | null; number?: number | null } | null;
+  pick: PickedQuestion | null;
   mentorNote: string;
 }
 
-/** False if the question is in the notebook already. */
+/** The mistake's id for one of the several questions that a message brought. */
+export function idInMessage(messageId: string, key: number | string): string {
+  return messageId + GROUP_SEPARATOR + key;
+}
+
+/** Adds those of the questions that are not in the notebook yet, all or none, and gives their ids. */
 export async function addFromChat(
   account: Account,
-  question: ChatQuestion,
+  questions: ChatQuestion[],
   now: Date,
-): Promise<boolean> {
-  const { messageId, imageFileId, pick } = question;
-  if (await account.store.get("mistakeItem", messageId)) return false;
+): Promise<string[]> {
+  const crops = new Map<string, MistakeCrop>();
+  for (const question of questions) {
+    if (!(await account.store.get("mistakeItem", question.id)))
+      crops.set(question.id, await cropOf(account, question));
+  }
+  void account.store.write(
+    [...crops].flatMap(([id, crop]) => newMistake(id, null, crop, now)),
+  );
+  return [...crops.keys()];
+}
+
+async function cropOf(
+  account: Account,
+  question: ChatQuestion,
+): Promise<MistakeCrop> {
+  const { imageFileId, pick } = question;
   const boxes = pick
     ? [pick.passage, pick.box].flatMap((box) => (box ? withMargin(box) : []))
     : [WHOLE];
-  const crop = {
+  return {
     ...EMPTY_CROP,
     pictures: imageFileId
       ? await Promise.all(
@@ -45,8 +66,6 @@ export async function addFromChat(
     questionText: question.questionText.slice(0, MAX_RICH_TEXT_LENGTH),
     mentorNote: question.mentorNote.slice(0, MAX_RICH_TEXT_LENGTH),
   };
-  void account.store.write(newMistake(messageId, null, crop, now));
-  return true;
 }
 
 async function cutFrom(

@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 import { DeviceFiles } from "@/lib/files/device-files";
-import { tidyFiles } from "@/lib/files/tidy";
+import { removeUnused, tidyFiles, type TidyParts } from "@/lib/files/tidy";
 import type { FileFolder, FileTransport } from "@/lib/files/types";
 import { UploadQueue, UPLOADS } from "@/lib/files/upload-queue";
 import { AccountCache } from "@/lib/store/cache";
@@ -87,11 +87,12 @@ export class Account {
   async tidyFiles(): Promise<void> {
     const { complete, problem } = this.status.getState();
     if (!complete || problem) return;
-    const { replica, uploads, cache, device } = this;
-    await tidyFiles(
-      { replica, uploads, cache, folder: device.folder },
-      this.clock.now(),
-    );
+    await tidyFiles(this.tidyParts, this.clock.now());
+  }
+
+  /** Removes the device's copies of these files now, but for those that are in use or unsent. */
+  releaseFiles(ids: string[]): Promise<void> {
+    return removeUnused(this.tidyParts, ids);
   }
 
   /** Removes everything of the account from this device, unsent changes too. */
@@ -99,5 +100,10 @@ export class Account {
     this.device.onWiped?.();
     await this.replica.wipe();
     await this.device.folder.clear();
+  }
+
+  private get tidyParts(): TidyParts {
+    const { replica, uploads, cache, device } = this;
+    return { replica, uploads, cache, folder: device.folder };
   }
 }

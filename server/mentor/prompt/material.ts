@@ -8,7 +8,7 @@ import {
   textPart,
   tokensIn,
 } from "@/server/mentor/prompt/parts";
-import { foldText } from "@/shared/text/search";
+import { referenceIn } from "@/shared/mentor/references";
 
 /** A photo, a crop, or a page of a PDF. */
 export interface Page {
@@ -65,18 +65,10 @@ export async function fitPages(
   return (await Promise.all(parts)).flat();
 }
 
-function numberAfterOrBefore(word: string, text: string): number | undefined {
-  const match = new RegExp(
-    `\\b(\\d{1,3})(?:\\.|'?[a-z]{2,4})? ?(?:${word})|\\b(?:${word}) (\\d{1,3})\\b`,
-  ).exec(foldText(text));
-  return match ? Number(match[1] ?? match[2]) : undefined;
-}
-
 /** The page that "3. sayfa" or "question 14" points to. */
 export function pageAskedAbout(text: string, pages: Page[]): Page | undefined {
-  const page = numberAfterOrBefore("sayfa|page", text);
+  const { page, question } = referenceIn(text);
   if (page && page <= pages.length) return pages[page - 1];
-  const question = numberAfterOrBefore("soru|question", text);
   if (!question) return undefined;
   const printed = new RegExp(
     `^ *(?:${question}[.)](?!\\d)|soru ${question}\\b)`,

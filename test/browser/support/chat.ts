@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { FileChooser, Page } from "@playwright/test";
+import sharp from "sharp";
+import type { ModelControl } from "@/dev/model/scripted-model";
 import { createStudent, openAs } from "./accounts";
 
 /** Tests share one model server, which picks a script by the question's text. */
@@ -32,4 +34,16 @@ export async function attach(
   const chooser = page.waitForEvent("filechooser");
   await button(page, source).click();
   await (await chooser).setFiles(file);
+}
+
+export const fixture = (name: string) => `test/fixtures/pages/${name}`;
+
+export async function imagesSent(model: ModelControl, question: string) {
+  const [request] = await model.requests(question);
+  const images = request!.messages.flatMap((message) => message.images);
+  return Promise.all(
+    images.map((uri) =>
+      sharp(Buffer.from(uri.split(",")[1]!, "base64")).metadata(),
+    ),
+  );
 }
