@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import {
   type ReactElement,
   useCallback,
@@ -16,6 +15,8 @@ import { QuestionBubble } from "@/components/mentor/question-bubble";
 import { SectionCard } from "@/components/mentor/section-card";
 import { TurnSheet } from "@/components/mentor/turn-sheet";
 import { IconButton } from "@/components/ui/icon-button";
+import { List } from "@/components/ui/list";
+import type { ListHandle } from "@/components/ui/list-props";
 import { shadows } from "@/constants/theme";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useFollowEnd } from "@/hooks/mentor/use-follow-end";
@@ -49,8 +50,8 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
   const { turns, about } = useStore(conversation.state);
   const rows = useMemo(() => rowsOf(turns), [turns]);
 
-  const list = useRef<FlashListRef<Row>>(null);
-  const [firstRow] = useState(rows.length - 1);
+  const list = useRef<ListHandle>(null);
+
   const { isAtEnd, goToEnd, listProps } = useFollowEnd(list);
   const lastId = turns.at(-1)?.id;
   useEffect(goToEnd, [goToEnd, lastId]);
@@ -62,7 +63,7 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
   );
 
   const renderRow = useCallback(
-    ({ item: row }: { item: Row }) => {
+    (row: Row) => {
       if (row.type === "section") {
         return (
           <SectionCard
@@ -104,15 +105,16 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
 
   return (
     <View className="flex-1">
-      <FlashList
+      <List
         ref={list}
-        data={rows}
+        items={rows}
         renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        initialScrollIndex={firstRow}
-        ListHeaderComponent={header}
-        keyboardShouldPersistTaps="handled"
+        keyOf={keyOf}
+        typeOf={typeOf}
+        rowHeight={100}
+        header={header}
+        endMargin={0}
+        startsAtEnd
         {...listProps}
       />
       {!isAtEnd && (

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { attachmentName } from "@/components/mentor/attachment-name";
+import { List } from "@/components/ui/list";
 import { Row, RowGroup, type RowProps } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import type { NotePlace } from "@/hooks/mentor/use-save-notes";
@@ -56,7 +56,7 @@ export function PagePicker({
           ))}
         </RowGroup>
       ) : (
-        <FlashList data={rows} renderItem={({ item }) => <Row {...item} />} />
+        <List items={rows} keyOf={(_, at) => String(at)} rowHeight={58} renderItem={(row) => <Row {...row} />} />
       )}
     </Sheet>
   );

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ThreadRow } from "@/components/mentor/thread-row";
 import { ThreadSheet } from "@/components/mentor/thread-sheet";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useThreads } from "@/hooks/mentor/use-threads";
@@ -50,22 +50,17 @@ export function ThreadList({ onStart, onOpen }: ThreadListProps): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
-        data={threads.filter(({ title, preview }) =>
+      <List items={threads.filter(({ title, preview }) =>
           matches(`${title} ${preview}`),
         )}
-        keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: 32 }}
-        renderItem={({ item }) => (
+        keyOf={({ id }) => id} rowHeight={76} renderItem={(item) => (
           <ThreadRow
             thread={item}
             onOpen={() => onOpen(item.id)}
             onEdit={() => setEdited(item)}
           />
         )}
-        ListEmptyComponent={
+        empty={
           <EmptyState
             icon="search-off"
             title={t("threads.noMatch")}

@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
+import { List } from "@/components/ui/list";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useToday } from "@/hooks/study/use-today";
@@ -80,10 +80,8 @@ export function FacetSheet({
       onClose={onClose}
     >
       {isLong ? (
-        <FlashList
-          data={values}
-          keyExtractor={({ value }) => value}
-          renderItem={({ item }) => choice(item)}
+        <List items={values} rowHeight={58} keyOf={({ value }) => value}
+          renderItem={choice}
         />
       ) : (
         <View className="-mx-4">{values.map(choice)}</View>

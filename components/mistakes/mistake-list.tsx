@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import {
   memo,
   type ReactElement,
@@ -15,6 +14,7 @@ import { ListActions } from "@/components/mistakes/list-actions";
 import { MistakeCard } from "@/components/mistakes/mistake-card";
 import { SelectionBar } from "@/components/mistakes/selection-bar";
 import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useMistakes } from "@/hooks/mistakes/use-mistakes";
 import { useSelection } from "@/hooks/mistakes/use-selection";
@@ -24,9 +24,7 @@ import { filterMistakes, type MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
 const TWO_COLUMNS_FROM = 600;
-/** New mistakes come in at the top, and should be seen there. */
-const FREE_SCROLL = { disabled: true };
-const GUTTER = { paddingHorizontal: 10, paddingBottom: 24 };
+
 
 interface MistakeListProps {
   opensOn?: MistakeFilter;
@@ -78,8 +76,7 @@ const FilteredList = memo(function FilteredList({
     (mistakeId: string) => navigation.navigate("Mistake", { mistakeId }),
     [navigation],
   );
-  const renderItem = useCallback<ListRenderItem<Mistake>>(
-    ({ item }) => (
+  const renderItem = useCallback((item: Mistake) => (
       <View className="px-1.5 pb-3 web:[contain:content]">
         <MistakeCard
           mistake={item}
@@ -96,15 +93,8 @@ const FilteredList = memo(function FilteredList({
   return (
     <>
       {ids && <SelectionBar shown={shown} selection={selection} />}
-      <FlashList
-        data={shown}
-        renderItem={renderItem}
-        keyExtractor={idOf}
-        numColumns={width < TWO_COLUMNS_FROM ? 1 : 2}
-        maintainVisibleContentPosition={FREE_SCROLL}
-        contentContainerStyle={GUTTER}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
+      <List items={shown} renderItem={renderItem} keyOf={idOf} rowHeight={200} gutter={10} columns={width < TWO_COLUMNS_FROM ? 1 : 2}
+        header={
           <View className="px-1.5 pb-1 pt-3">
             {!!lead && <View className="pb-3">{lead}</View>}
             <FilterBar
@@ -121,7 +111,7 @@ const FilteredList = memo(function FilteredList({
             )}
           </View>
         }
-        ListEmptyComponent={
+        empty={
           <EmptyState
             icon="search-off"
             title={t("list.noMatchTitle")}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { NewPageTiles } from "@/components/notebook/new-page-tiles";
 import { PageMenu } from "@/components/notebook/page-menu";
 import { PageRow } from "@/components/notebook/page-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { usePages } from "@/hooks/notebook/use-pages";
@@ -48,16 +48,11 @@ export function PageList(): ReactElement {
 
   return (
     <View className="flex-1">
-      <FlashList
-        data={found}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+      <List items={found ?? []} keyOf={({ id }) => id}
+        renderItem={(item) => (
           <PageRow page={item} onMenu={setMenuPageId} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 32 }}
-        ListHeaderComponent={
+        rowHeight={94} gutter={16} header={
           <View className="gap-3 pb-3 pt-1">
             <NewPageTiles />
             {(typed !== "" || (pages?.length ?? 0) >= SEARCH_FROM) && (
@@ -69,7 +64,7 @@ export function PageList(): ReactElement {
             )}
           </View>
         }
-        ListEmptyComponent={whenEmpty()}
+        empty={whenEmpty()}
       />
       {menuPageId !== null && (
         <PageMenu pageId={menuPageId} onClose={() => setMenuPageId(null)} />

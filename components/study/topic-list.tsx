@@ -1,11 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NoTopicFound } from "@/components/study/no-topic-found";
 import { SubjectRow } from "@/components/study/subject-row";
 import { TopicRow } from "@/components/study/topic-row";
 import { classNames } from "@/components/ui/class-names";
+import { List } from "@/components/ui/list";
+import type { ListHandle } from "@/components/ui/list-props";
 import { SearchField } from "@/components/ui/search-field";
 import { completionOf } from "@/shared/study/progress";
 import { searchTopics } from "@/shared/syllabus/search";
@@ -36,7 +37,8 @@ export function TopicList({
   besideTopic,
 }: TopicListProps): ReactElement {
   const { t } = useTranslation("study");
-  const [query, setQuery] = useState("");
+  const list = useRef<ListHandle>(null);
+const [query, setQuery] = useState("");
   // Subjects start closed, and open in a search; these are the ones turned the other way.
   const [turned, setTurned] = useState<readonly string[]>([]);
   const isSearch = query.trim() !== "";
@@ -50,18 +52,14 @@ export function TopicList({
 
   const search = (text: string): void => {
     setQuery(text);
-    setTurned([]);
+    setTurned([]); list.current?.scrollToStart();
   };
   const turn = ({ id }: Subject): void =>
     setTurned((ids) =>
       ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
     );
 
-  const renderItem = ({
-    item: { subject, topic, endsCard },
-  }: {
-    item: Item;
-  }): ReactElement => (
+  const renderItem = ({ subject, topic, endsCard }: Item): ReactElement => (
     <View className={endsCard ? "px-4 pb-2.5" : "px-4"}>
       <View
         className={classNames(
@@ -98,16 +96,11 @@ export function TopicList({
           onChangeText={search}
         />
       </View>
-      <FlashList
-        key={String(isSearch)}
-        data={items}
+      <List ref={list} items={items} rowHeight={72}
         renderItem={renderItem}
-        keyExtractor={({ subject, topic }) => (topic ?? subject).id}
-        getItemType={({ topic }) => (topic ? "topic" : "subject")}
-        ListEmptyComponent={NoTopicFound}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: 24 }}
+        keyOf={({ subject, topic }) => (topic ?? subject).id}
+        typeOf={({ topic }) => (topic ? "topic" : "subject")}
+        empty={<NoTopicFound />}
       />
     </View>
   );

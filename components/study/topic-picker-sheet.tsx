@@ -1,9 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NoTopicFound } from "@/components/study/no-topic-found";
 import { subjectLook } from "@/components/study/subject-look";
+import { List } from "@/components/ui/list";
 import { Row, type RowProps } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
@@ -132,25 +132,22 @@ function Picker({
           onChangeText={setQuery}
         />
       </View>
-      <FlashList<Item>
+      <List<Item>
         key={query.trim() ? "search" : opened?.id}
-        data={
+        items={
           query.trim()
             ? searchTopics(subjects, query).flatMap(rowsOf)
             : browsed()
         }
-        getItemType={(item) => typeof item}
+        keyOf={(_, at) => String(at)} rowHeight={58} typeOf={(item) => typeof item}
         renderItem={renderItem}
-        ListEmptyComponent={NoTopicFound}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 4, paddingBottom: 16 }}
+        empty={<NoTopicFound />} gutter={4}
       />
     </>
   );
 }
 
-function renderItem({ item }: { item: Item }): ReactElement {
+function renderItem(item: Item): ReactElement {
   if (typeof item !== "string") return <Row {...item} />;
   return (
     <View className="px-4 pb-1 pt-3">

@@ -1,29 +1,22 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useMemo, useRef, useState } from "react";
-import type { ScrollViewProps } from "react-native";
+import type { ListHandle, ListProps } from "@/components/ui/list-props";
 
 const NEAR = 24;
 
 interface FollowEnd {
   isAtEnd: boolean;
   goToEnd: () => void;
-  listProps: Pick<
-    ScrollViewProps,
-    "onScroll" | "onContentSizeChange" | "onLayout"
-  >;
+  listProps: Pick<ListProps<unknown>, "onScroll" | "onResize">;
 }
 
 /** Keeps a growing list at its end, until the student scrolls up to read. */
-export function useFollowEnd<Item>(
-  list: RefObject<FlashListRef<Item> | null>,
-): FollowEnd {
+export function useFollowEnd(list: RefObject<ListHandle | null>): FollowEnd {
   const [isAtEnd, setAtEnd] = useState(true);
   const last = useRef({ isFollowing: true, offset: 0, height: 0 });
 
   const controls = useMemo((): Omit<FollowEnd, "isAtEnd"> => {
     function keepUp(): void {
-      if (last.current.isFollowing)
-        list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      if (last.current.isFollowing) list.current?.scrollToEnd();
     }
     return {
       goToEnd() {
@@ -31,14 +24,9 @@ export function useFollowEnd<Item>(
         keepUp();
       },
       listProps: {
-        onLayout: keepUp,
-        onContentSizeChange: keepUp,
-        onScroll({
-          nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-        }) {
-          const offset = contentOffset.y;
-          const { height } = contentSize;
-          const isNearEnd = height - layoutMeasurement.height - offset < NEAR;
+        onResize: keepUp,
+        onScroll({ offset, contentHeight: height, viewHeight }) {
+          const isNearEnd = height - viewHeight - offset < NEAR;
           // The offset also falls when rows turn out shorter than the list had guessed.
           const wentUp =
             offset < last.current.offset && height === last.current.height;

@@ -1,0 +1,102 @@
+import {
+  memo,
+  type ReactElement,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { Virtualizer, type VirtualizerHandle } from "virtua";
+import type { ListProps } from "@/components/ui/list-props";
+
+// Virtua turns pointer events off during a scroll, and a streaming answer scrolls all the time.
+const LINE = "pointer-events-auto flex flex-col";
+
+type CellProps<Item> = Pick<ListProps<Item>, "renderItem"> & { item: Item };
+
+const Cell = memo(function Cell<Item>({ item, renderItem }: CellProps<Item>) {
+  return renderItem(item);
+}) as <Item>(props: CellProps<Item>) => ReactElement;
+
+/** In a browser FlashList forces a layout for each row that it measures, so Virtua takes its place. */
+export function List<Item>({
+  items,
+  keyOf,
+  renderItem,
+  rowHeight,
+  columns = 1,
+  header,
+  empty,
+  gutter, endMargin = 24,
+  startsAtEnd,
+  onScroll,
+  onResize,
+  ref,
+}: ListProps<Item>): ReactElement {
+  const list = useRef<VirtualizerHandle>(null);
+  // The header is the first line, and the margin the last.
+  const lastLine = Math.ceil(items.length / columns) + 1;
+  const [opensOn] = useState(startsAtEnd ? lastLine : 0);
+  useLayoutEffect(() => {
+    if (opensOn > 0) list.current?.scrollToIndex(opensOn, { align: "end" });
+  }, [opensOn]);
+
+  const scroller = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({
+    scrollToStart() {
+      if (list.current?.scrollOffset) list.current.scrollTo(0);
+    },
+    // Virtua's own method holds the position for a while, against a student who scrolls away.
+    scrollToEnd: () => scroller.current?.scrollTo({ top: list.current?.scrollSize }),
+  }), []);
+
+  function lineAt(line: number): ReactElement {
+    if (line === 0)
+      return (
+        <div key="header" className={LINE}>
+          {header}
+          {items.length === 0 && empty}
+        </div>
+      );
+    if (line === lastLine) return <div key="end" style={{ height: endMargin }} />;
+    const first = (line - 1) * columns;
+    return (
+      <div
+        key={`row ${keyOf(items[first]!, first)}`}
+        className={LINE}
+        style={
+          columns > 1
+            ? { display: "grid", gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` }
+            : undefined
+        }
+      >
+        {items.slice(first, first + columns).map((item, column) => (
+          <Cell key={column} item={item} renderItem={renderItem} />
+        ))}
+      </div>
+    );
+  }
+
+  return (
+    <div ref={scroller} className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden [contain:strict]" style={{ paddingInline: gutter }}>
+      <Virtualizer
+        ref={list}
+        data={{ length: lastLine + 1 }}
+        itemSize={rowHeight}
+        bufferSize={100}
+        keepMounted={[0]}
+        onResize={onResize}
+        onScroll={(offset) =>
+          list.current &&
+          onScroll?.({
+            offset,
+            contentHeight: list.current.scrollSize,
+            viewHeight: list.current.viewportSize,
+          })
+        }
+      >
+        {(_, line) => lineAt(line)}
+      </Virtualizer>
+    </div>
+  );
+}
