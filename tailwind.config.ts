@@ -11,6 +11,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset declares no exports
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // Otherwise every element in a browser gets fifty variables, and each style change pays for them.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       ...Object.fromEntries(colors),

@@ -8,16 +8,21 @@ import {
   screensOf,
 } from "@/app/navigation/screen-table";
 import { TabBar } from "@/app/navigation/tab-bar";
+import { TabScene } from "@/app/navigation/tab-scene";
 import { studyTabs } from "@/app/study/screens";
 
 const Tab = createBottomTabNavigator();
 const tabs = { ...studyTabs, ...mentorTabs, ...mistakeTabs };
 
+function tabLayout(screen: { children: ReactElement }): ReactElement {
+  return <TabScene>{screenLayout(screen)}</TabScene>;
+}
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={screenLayout}
+      screenLayout={tabLayout}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -1,9 +1,13 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import type { NotebookParams } from "@/app/notebook/screens";
+import { InkContext } from "@/components/notebook/ink-layer";
 import { PageBar } from "@/components/notebook/page-bar";
-import { PageCanvas } from "@/components/notebook/page-canvas";
+import {
+  PageCanvas,
+  type PageCanvasProps,
+} from "@/components/notebook/page-canvas";
 import { TextSheet } from "@/components/notebook/text-sheet";
 import { ToolPanel } from "@/components/notebook/tool-panel";
 import { Toolbar } from "@/components/notebook/toolbar";
@@ -36,28 +40,34 @@ function OpenPage({
   questionId: string | undefined;
 }): ReactElement {
   const { session, tool, questions } = usePageSession(content, questionId);
+  const { page, layers, textBoxes, notes } = content;
+  return (
+    <InkContext value={layers}>
+      <Desk {...{ session, tool, page, questions, textBoxes, notes }} />
+    </InkContext>
+  );
+}
+
+const Desk = memo(function Desk(props: PageCanvasProps): ReactElement {
+  const { session, tool, page, questions } = props;
   return (
     <Screen
       scroll={false}
       className="max-w-full"
-      header={<PageBar page={content.page} editor={session.editor} />}
+      header={<PageBar page={page} editor={session.editor} />}
     >
       <Toolbar session={session} />
-      <PageCanvas
-        session={session}
-        content={{ ...content, questions }}
-        tool={tool}
-      />
+      <PageCanvas {...props} />
       <ToolPanel
         session={session}
         tool={tool}
-        page={content.page}
+        page={page}
         questions={questions}
       />
       <TextSheet typist={session.typist} />
     </Screen>
   );
-}
+});
 
 function NoPage({ isAbsent }: { isAbsent: boolean }): ReactElement {
   const { t } = useTranslation("notebook");

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { PremiumGate } from "@/components/billing/premium-gate";
 import { PaceAdvice } from "@/components/plan/plan-advice";
@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { TopBar } from "@/components/ui/top-bar";
+import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
@@ -31,6 +32,7 @@ function WeekPlan(): ReactElement {
   const today = useToday();
   const profile = useProfile();
   const week = useWeek(today);
+  const state = useDeferredValue(usePlanState());
   if (!profile || !week?.isPlanned) return <LoadingScreen />;
   const monday = weekStartOf(today);
   const isPaused = today >= profile.examDate;
@@ -54,7 +56,7 @@ function WeekPlan(): ReactElement {
       }
       footer={!isPaused && <RebuildButton />}
     >
-      <PaceAdvice />
+      {state && <PaceAdvice state={state} />}
       {isPaused ? (
         <PlanPaused profile={profile} today={today} />
       ) : (

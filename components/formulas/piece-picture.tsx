@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import Svg, { Path } from "react-native-svg";
+import { Path, Svg } from "@/components/ui/svg";
 import { useColors } from "@/hooks/ui/use-colors";
 import type { Piece } from "@/shared/formulas/routes";
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Circle, Polygon, Polyline } from "react-native-svg";
+import { Circle, Polygon, Polyline, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useFormat } from "@/hooks/ui/use-format";

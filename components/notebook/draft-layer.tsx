@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { Circle, Path, Rect } from "react-native-svg";
 import { type StoreApi, useStore } from "zustand";
 import { InkLines, RegionSvg } from "@/components/notebook/ink-svg";
+import { Circle, Path, Rect } from "@/components/ui/svg";
 import { onPaper } from "@/constants/notebook";
 import { type Box, padBox } from "@/shared/geometry/box";
 import { boxAround } from "@/shared/notebook/geometry";

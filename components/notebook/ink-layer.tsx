@@ -1,10 +1,13 @@
-import { memo, type ReactElement } from "react";
+import { createContext, memo, type ReactElement, use } from "react";
 import { useStore } from "zustand";
 import { shallow } from "zustand/shallow";
 import { InkLines, RegionSvg, sameItems } from "@/components/notebook/ink-svg";
 import type { PageSession } from "@/lib/notebook/page-session";
 import type { Box } from "@/shared/geometry/box";
 import type { InkLayer as Batch } from "@/shared/notebook/ink";
+
+/** Carries the ink past the rest of the screen, which a new stroke then leaves alone. */
+export const InkContext = createContext<readonly Batch[]>([]);
 
 interface PictureProps {
   session: PageSession;
@@ -45,7 +48,8 @@ const Picture = memo(
 );
 
 /** The newest batch has a picture of its own, so a new stroke does not redraw the page. */
-export function InkLayer({ layers, ...rest }: PictureProps): ReactElement {
+export function InkLayer(rest: Omit<PictureProps, "layers">): ReactElement {
+  const layers = use(InkContext);
   return (
     <>
       {layers.length > 1 && <Picture layers={layers.slice(0, -1)} {...rest} />}

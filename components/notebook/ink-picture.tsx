@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import Svg, { Rect, Text } from "react-native-svg";
 import { InkLines } from "@/components/notebook/ink-svg";
+import { Rect, Svg, Text } from "@/components/ui/svg";
 import { onPaper } from "@/constants/notebook";
 import { useTextFonts } from "@/hooks/notebook/use-text-fonts";
 import type { PageInk } from "@/lib/notebook/read-page";

@@ -13,19 +13,23 @@ import { ZoomablePage } from "@/components/notebook/zoomable-page";
 import type { PageSession, ShownContent } from "@/lib/notebook/page-session";
 import type { ToolName } from "@/shared/notebook/tools/tools";
 
-interface PageCanvasProps {
+export interface PageCanvasProps extends Pick<
+  ShownContent,
+  "page" | "textBoxes" | "questions" | "notes"
+> {
   session: PageSession;
-  content: ShownContent;
   tool: ToolName;
 }
 
 export function PageCanvas({
   session,
-  content,
   tool,
+  page,
+  textBoxes,
+  questions,
+  notes,
 }: PageCanvasProps): ReactElement {
   const { t } = useTranslation("notebook");
-  const { page, layers, textBoxes, questions, notes } = content;
   return (
     <GestureHandlerRootView>
       <ZoomablePage
@@ -52,7 +56,7 @@ export function PageCanvas({
             )}
             <InkLayer
               session={session}
-              layers={layers}
+
               region={region}
               scale={scale}
             />

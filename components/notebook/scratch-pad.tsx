@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg from "react-native-svg";
 import { useStore } from "zustand";
 import { DraftLayer } from "@/components/notebook/draft-layer";
 import { InkLines } from "@/components/notebook/ink-svg";
 import { PointerSurface } from "@/components/notebook/pointer-surface";
 import { IconButton } from "@/components/ui/icon-button";
+import { Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
 import { ScratchPaper } from "@/lib/notebook/scratch-paper";

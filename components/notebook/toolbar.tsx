@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { useStore } from "zustand";
 import { Chip } from "@/components/ui/chip";
 import { classNames } from "@/components/ui/class-names";
+import { Path, Svg } from "@/components/ui/svg";
 import { Touchable } from "@/components/ui/touchable";
 import { useColors } from "@/hooks/ui/use-colors";
 import type { PageSession } from "@/lib/notebook/page-session";

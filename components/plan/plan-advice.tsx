@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PaceNotice } from "@/components/plan/pace-notice";
 import { subjectLook } from "@/components/study/subject-look";
@@ -7,20 +7,20 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
-import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useFinishTopics } from "@/hooks/study/use-finish-topics";
+import type { PlanState } from "@/lib/plan/rebuild";
 import { studentOf, topicsReadyToTick } from "@/shared/plan/student";
 import { findTopic } from "@/shared/syllabus/syllabus";
 
 const MOST_OFFERS_SHOWN = 3;
 
-// Both read the whole history, so they are deferred: a tick is drawn first.
-
-export function PaceAdvice(): ReactNode {
+export const PaceAdvice = memo(function PaceAdvice({
+  state,
+}: {
+  state: PlanState;
+}): ReactNode {
   const { t } = useTranslation("study");
   const navigation = useNavigation();
-  const state = useDeferredValue(usePlanState());
-  if (!state) return null;
   return (
     <PaceNotice
       input={state}
@@ -30,17 +30,17 @@ export function PaceAdvice(): ReactNode {
       })}
     />
   );
-}
+});
 
 /** Offers to tick the topics whose tasks are all done. */
-export function FinishOffers(): ReactNode {
+export const FinishOffers = memo(function FinishOffers({
+  state,
+}: {
+  state: PlanState;
+}): ReactNode {
   const { t } = useTranslation("study");
-  const state = useDeferredValue(usePlanState());
   const finish = useFinishTopics();
-  const topicIds = useMemo(
-    () => (state ? topicsReadyToTick(studentOf(state), state.today) : []),
-    [state],
-  );
+  const topicIds = topicsReadyToTick(studentOf(state), state.today);
   if (topicIds.length === 0) return null;
   return (
     <Section dot title={t("offer.title")}>
@@ -76,4 +76,4 @@ export function FinishOffers(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

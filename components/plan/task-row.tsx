@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { TaskFollowUp } from "@/components/plan/task-follow-up";
 import { TaskLabel } from "@/components/plan/task-label";
 import { taskLook } from "@/components/plan/task-look";
@@ -23,13 +24,16 @@ interface TaskProps {
 const ROW = "min-h-16 flex-row items-center gap-3 py-3 pl-4";
 
 /** One of today's tasks. */
-export function TaskRow({ task }: TaskProps): ReactElement {
-  return activityOf(task) === "mistakes" ? (
-    <MistakesRow task={task} />
-  ) : (
-    <TickableRow task={task} />
-  );
-}
+export const TaskRow = memo(
+  function TaskRow({ task }: TaskProps): ReactElement {
+    return activityOf(task) === "mistakes" ? (
+      <MistakesRow task={task} />
+    ) : (
+      <TickableRow task={task} />
+    );
+  },
+  (before, after) => shallow(before.task, after.task),
+);
 
 /** A task of another day, which can only be read. */
 export function TaskPreview({ task }: TaskProps): ReactElement {

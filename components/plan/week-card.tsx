@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
@@ -10,7 +10,7 @@ import { budgetOn } from "@/shared/plan/calendar";
 import { type Week, type WeekDay, weekGoal } from "@/shared/plan/week";
 import type { Profile } from "@/shared/study/records";
 
-export function WeekCard({
+export const WeekCard = memo(function WeekCard({
   week,
   profile,
 }: {
@@ -60,7 +60,7 @@ export function WeekCard({
       </Card>
     </Section>
   );
-}
+});
 
 function DayBar({
   day,

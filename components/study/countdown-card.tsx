@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { StreakBadge } from "@/components/study/streak-badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -11,14 +12,11 @@ import type { Day } from "@/shared/time/day";
 interface CountdownCardProps {
   profile: Profile;
   today: Day;
-  /** Beside the countdown. */
-  children: ReactNode;
 }
 
-export function CountdownCard({
+export const CountdownCard = memo(function CountdownCard({
   profile,
   today,
-  children,
 }: CountdownCardProps): ReactElement {
   const { t } = useTranslation("study");
   const format = useFormat();
@@ -39,7 +37,7 @@ export function CountdownCard({
           {count > 0 ? t("countdown.daysLeft", { count }) : arrived}
         </Text>
       </View>
-      {children}
+      <StreakBadge today={today} />
     </Card>
   );
-}
+});

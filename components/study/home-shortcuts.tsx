@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -12,7 +12,7 @@ const LogStudySheet = loadLater(
   async () => (await import("./log-study-sheet")).LogStudySheet,
 );
 
-export function HomeShortcuts(): ReactElement {
+export const HomeShortcuts = memo(function HomeShortcuts(): ReactElement {
   const { t } = useTranslation("study");
   const navigation = useNavigation();
   // A closed sheet stays mounted, to keep what was typed in it.
@@ -49,7 +49,7 @@ export function HomeShortcuts(): ReactElement {
       )}
     </View>
   );
-}
+});
 
 interface ShortcutProps {
   icon: IconName;

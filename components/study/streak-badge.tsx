@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -8,15 +8,15 @@ import { useRecords } from "@/hooks/sync/use-records";
 import { type Streak, streakOf } from "@/shared/study/streak";
 import type { Day } from "@/shared/time/day";
 
-/** Reads the whole study log, so show it once the rest of the screen has what it needs. */
-export function LiveStreakBadge({ today }: { today: Day }): ReactElement {
+/** Counts over the whole study log, after the tick that changed it is drawn. */
+export function StreakBadge({ today }: { today: Day }): ReactElement {
   const logs = useDeferredValue(useRecords("studyLog"));
   const streak = useMemo(() => logs && streakOf(logs, today), [logs, today]);
-  return <StreakBadge today={today} streak={streak} />;
+  return <Flame today={today} streak={streak} />;
 }
 
 /** The flame is lit once today counts. */
-export function StreakBadge({
+const Flame = memo(function Flame({
   today,
   streak,
 }: {
@@ -56,4 +56,4 @@ export function StreakBadge({
       </View>
     </View>
   );
-}
+});

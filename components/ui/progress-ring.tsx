@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 import type { ProgressProps } from "@/components/ui/progress-bar";
+import { Circle, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -30,7 +30,7 @@ export function ProgressRing({
               {...RING}
               stroke={colors[color]}
               strokeLinecap="round"
-              strokeDasharray={[LENGTH * value, LENGTH]}
+              strokeDasharray={`${LENGTH * value} ${LENGTH}`}
               transform="rotate(-90 24 24)"
             />
           )}

@@ -3,18 +3,27 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { interfaceFonts } from "@/constants/fonts";
+import { preloadWeek } from "@/lib/plan/preload-week";
 import { restorePreferences } from "@/lib/preferences/preferences";
 import { readLaunchLink } from "@/lib/session/reset-link";
-import { restoreSession } from "@/lib/session/session";
+import { restoreSession, sessionStore } from "@/lib/session/session";
+import { openAccount } from "@/lib/sync/open-account";
+import { localDay } from "@/shared/time/day";
 
 void preventAutoHideAsync();
 const fonts = Promise.allSettled([loadAsync(interfaceFonts)]);
 const launch = Promise.allSettled([
-  restoreSession(),
+  restoreSession().then(readHome),
   restorePreferences(),
   // A browser redraws text when its font arrives; a phone does not.
   Platform.OS !== "web" && fonts,
 ]);
+
+async function readHome(): Promise<void> {
+  const user = sessionStore.getState().account?.user;
+  if (user?.role === "student")
+    await preloadWeek(openAccount(user.id), localDay(Date.now()));
+}
 
 /** Holds the splash screen until the first screen can be drawn as it will stay. */
 export function useLaunch(): boolean {

@@ -1,7 +1,7 @@
 import "@/lib/i18n/plural-rules";
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
+import { deviceLocale } from "@/lib/i18n/device-locale";
 import { preferencesStore } from "@/lib/preferences/preferences";
 import * as en from "@/locales/en";
 import * as tr from "@/locales/tr";
@@ -14,8 +14,7 @@ declare module "i18next" {
   }
 }
 
-const deviceLanguage: Language =
-  getLocales()[0].languageCode === "tr" ? "tr" : "en";
+const deviceLanguage: Language = /^tr\b/.test(deviceLocale) ? "tr" : "en";
 
 export function currentLanguage(): Language {
   return preferencesStore.getState().language ?? deviceLanguage;

@@ -23,7 +23,8 @@ export async function cutImage(
   const { x, y, w, h } = toPixels(box, bitmap);
   const size = shrinkTo(side, { width: w, height: h });
   return paintOnPaper(size, (context) => {
-    context.imageSmoothingQuality = "medium";
+    // Down to half size the quick filter skips no pixel, and is several times as fast.
+    context.imageSmoothingQuality = 2 * size.width >= w ? "low" : "medium";
     context.drawImage(bitmap, x, y, w, h, 0, 0, size.width, size.height);
     bitmap.close();
   });

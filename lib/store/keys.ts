@@ -15,8 +15,11 @@ export function scopePrefix(kind: string, group?: string): string {
 }
 
 export function parseKey(key: string): { kind: Kind; id: string } {
-  const [, kind = "", id = ""] = key.split("/");
-  return { kind: kind as Kind, id };
+  const slash = key.indexOf("/", RECORDS.length);
+  return {
+    kind: key.slice(RECORDS.length, slash) as Kind,
+    id: key.slice(slash + 1, -1),
+  };
 }
 
 /** The prefixes of the kind and the groups that hold a key, widest first. */

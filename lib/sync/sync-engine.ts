@@ -27,6 +27,11 @@ export class SyncEngine {
     this.progress = this.puller.progress;
   }
 
+  /** Reads how far this device has come, without the network. */
+  open(): Promise<void> {
+    return this.puller.open();
+  }
+
   /** Syncs all that was written before the call. It never rejects: failures show in the status. */
   async run(): Promise<void> {
     let problem: string | null = null;

@@ -7,7 +7,11 @@ export const daySchema = z.iso.date();
 
 /** The calendar day of an instant, in this device's time zone. */
 export function localDay(instant: number | string | Date | dayjs.Dayjs): Day {
-  return dayjs(instant).format("YYYY-MM-DD");
+  // `format` is ten times as slow, and the mistake list asks for thousands of days.
+  const time = dayjs(instant);
+  return new Date(Date.UTC(time.year(), time.month(), time.date()))
+    .toISOString()
+    .slice(0, 10);
 }
 
 // `Date.parse` reads a bare date as UTC, where no clock change makes a day shorter.

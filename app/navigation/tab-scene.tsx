@@ -1,0 +1,2 @@
+// A phone's navigator takes the other tabs off the screen itself.
+export { Fragment as TabScene } from "react";

@@ -1,0 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+
+/** The navigator only lays one tab over the others, where they would be painted and take the keyboard's focus. */
+export function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isHidden = !useIsFocused();
+  return (
+    <div
+      inert={isHidden}
+      className="absolute inset-0 flex flex-col [contain:strict]"
+      style={isHidden ? { clip: "rect(0 0 0 0)" } : undefined}
+    >
+      {children}
+    </div>
+  );
+}

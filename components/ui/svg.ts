@@ -1,0 +1,9 @@
+export {
+  Circle,
+  Path,
+  Polygon,
+  Polyline,
+  Rect,
+  Svg,
+  Text,
+} from "react-native-svg";
