@@ -13,7 +13,7 @@ import { useStudentExit } from "@/hooks/account/use-student-exit";
 import { usePremium } from "@/hooks/billing/use-premium";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(["account", "billing", "parents"]);

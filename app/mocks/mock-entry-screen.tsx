@@ -10,7 +10,7 @@ import { useCache } from "@/hooks/sync/use-cache";
 import { useRecord } from "@/hooks/sync/use-records";
 import { resumeDraft } from "@/lib/mocks/kept-draft";
 import { draftOf } from "@/shared/mocks/draft";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { examOf, trackOf } from "@/shared/syllabus/syllabus";
 
 export function NewMockScreen({

@@ -22,7 +22,7 @@ import { AccountProvider } from "@/hooks/sync/account-provider";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
 import { useOnline } from "@/hooks/ui/use-online";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 
 const { Profile, Paywall, Privacy, Terms } = accountScreens;
 const studentScreens = {

@@ -4,7 +4,7 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { useToday } from "@/hooks/study/use-today";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
 import { reportOf } from "@/shared/parents/report";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 
 export function ReportPreview(): ReactElement {
   const today = useToday();

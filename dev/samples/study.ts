@@ -3,7 +3,7 @@ import type { RecordStore } from "@/lib/store/record-store";
 import { logStudy } from "@/lib/study/log";
 import { finishWrites } from "@/lib/study/topics";
 import type { MockSection } from "@/shared/mocks/records";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import { trackOf, upcomingDates } from "@/shared/syllabus/syllabus";
 import type { Section } from "@/shared/syllabus/types";

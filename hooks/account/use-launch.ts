@@ -1,8 +1,6 @@
-import { loadAsync } from "expo-font";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { Platform } from "react-native";
-import { interfaceFonts } from "@/constants/fonts";
+import { loadFonts } from "@/lib/fonts/load-fonts";
 import { preloadWeek } from "@/lib/plan/preload-week";
 import { restorePreferences } from "@/lib/preferences/preferences";
 import { readLaunchLink } from "@/lib/session/reset-link";
@@ -11,12 +9,11 @@ import { openAccount } from "@/lib/sync/open-account";
 import { localDay } from "@/shared/time/day";
 
 void preventAutoHideAsync();
-const fonts = Promise.allSettled([loadAsync(interfaceFonts)]);
+
 const launch = Promise.allSettled([
   restoreSession().then(readHome),
   restorePreferences(),
-  // A browser redraws text when its font arrives; a phone does not.
-  Platform.OS !== "web" && fonts,
+  loadFonts(),
 ]);
 
 async function readHome(): Promise<void> {

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from "react";
-import { z } from "zod";
 import { useCatchUp } from "@/hooks/mentor/use-catch-up";
 import { useChats } from "@/hooks/mentor/use-chats";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -10,6 +9,7 @@ import type { Draft } from "@/lib/mentor/draft";
 import type { Asked } from "@/lib/mentor/turns";
 import { fileIdSchema } from "@/shared/files/routes";
 import { aboutSchema, type Intent, pickSchema } from "@/shared/mentor/messages";
+import { z } from "@/shared/zod";
 
 /** They come from an address too, and a mangled one opens a new chat. */
 export const chatParamsSchema = z

@@ -15,7 +15,7 @@ import {
   roundMinutes,
   type RoundScope,
 } from "@/shared/mistakes/round";
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 
 export interface Round {
   /** Undefined once the round is over. */

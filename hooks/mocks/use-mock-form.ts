@@ -17,7 +17,7 @@ import type { MockSection } from "@/shared/mocks/records";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import type { Paper, Section } from "@/shared/syllabus/types";
 import type { Stored } from "@/shared/sync/kinds";
-import { daySchema } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
 
 export interface MockFormStart {
   examType: ExamType;

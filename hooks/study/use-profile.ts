@@ -1,5 +1,5 @@
 import { useRecord } from "@/hooks/sync/use-records";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import type { Stored } from "@/shared/sync/kinds";
 
 /** Undefined while loading, and null before onboarding. */

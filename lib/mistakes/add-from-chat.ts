@@ -12,7 +12,7 @@ import {
   type MistakeCrop,
   type Picture,
 } from "@/shared/mistakes/records";
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 
 export interface ChatQuestion {
   /** The id of the student's message, or one from `idInMessage`. */

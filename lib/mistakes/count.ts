@@ -5,7 +5,7 @@ import type { Account } from "@/lib/sync/account";
 import { joinMistakes, type Mistake } from "@/shared/mistakes/mistake";
 import { isCut } from "@/shared/mistakes/picture";
 import { summarize } from "@/shared/mistakes/summary";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { addDays, type Day } from "@/shared/time/day";
 
 /** In a backlog, stands for every group. No id can be this. */

@@ -1,6 +1,6 @@
 import type { RecordStore } from "@/lib/store/record-store";
 import type { MistakeRecords } from "@/shared/mistakes/mistake";
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 import type { Kind, Stored } from "@/shared/sync/kinds";
 
 /** The mistakes of one page form a group. A mistake from chat is a group of its own. */

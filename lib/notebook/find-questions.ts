@@ -6,7 +6,7 @@ import { hasCode } from "@/shared/api/error";
 import { readingId } from "@/shared/notebook/records";
 import type { PageReading } from "@/shared/pages/reading";
 import { pageRoutes } from "@/shared/pages/routes";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { findSubject, findTopic } from "@/shared/syllabus/syllabus";
 
 /** Asking again would end the same way, so the student draws the boxes instead. */

@@ -92,6 +92,7 @@ export class Entries {
   }
 
   private current(key: string, stored: Entry | undefined): Entry | undefined {
+    if (this.unsaved.size === 0) return stored;
     const unsaved = this.unsaved.get(key);
     const stands =
       unsaved &&
@@ -102,11 +103,13 @@ export class Entries {
   /** The entry has the last word on whether it is pending, so each read also corrects the outbox. */
   private resolve(values: Change[]): Map<string, Entry> {
     const entries = new Map<string, Entry>();
+    const marks = new Map<string, string | null>();
     for (const [key, value] of values) {
       const entry = this.current(key, parse(value));
       if (entry) entries.set(key, entry);
+      if (entry?.pending || this.outbox.has(key)) marks.set(key, markOf(entry));
     }
-    this.outbox.mark(values.map(([key]) => [key, markOf(entries.get(key))]));
+    this.outbox.mark([...marks]);
     return entries;
   }
 }

@@ -1,4 +1,4 @@
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 import type { Kind } from "@/shared/sync/kinds";
 
 // A record's key ends in a slash, so that a kind, a group and one record are each a prefix.

@@ -1,6 +1,6 @@
 import type { Change, KeyValueStorage } from "@/lib/store/key-value";
 import { RECORDS } from "@/lib/store/keys";
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 
 /** On iOS, AsyncStorage keeps every key, and each value up to this length, in one file that a save rewrites. */
 export const SMALL_VALUE = 1024;

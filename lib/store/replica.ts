@@ -157,11 +157,13 @@ export class Replica {
 
   private withDrafts(prefix: string, entries: Map<string, Entry>): Records {
     const records: Records = new Map();
-    for (const [key, value] of [...entries, ...this.drafts]) {
+    const enter = (value: Draft | Entry, key: string): void => {
       const record = key.startsWith(prefix) && recordOf(key, value);
       if (record) records.set(key, record);
       else records.delete(key);
-    }
+    };
+    entries.forEach(enter);
+    this.drafts.forEach(enter);
     return records;
   }
 
@@ -177,5 +179,8 @@ export class Replica {
 
 function recordOf(key: string, value: Draft | Entry): object | null {
   const { fields, updatedAt } = value;
-  return fields && { ...fields, id: parseKey(key).id, updatedAt };
+  // A spread that is followed by new keys is many times slower in V8.
+  return (
+    fields && Object.assign({}, fields, { id: parseKey(key).id, updatedAt })
+  );
 }

@@ -10,8 +10,8 @@ import {
 } from "@/server/mocks/analyses";
 import { readRecord, readRecords } from "@/server/sync/read";
 import { AppError } from "@/shared/api/error";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { finishedTopicIds } from "@/shared/study/progress";
-import { PROFILE_ID } from "@/shared/study/records";
 import type { Stored } from "@/shared/sync/kinds";
 import type { Language } from "@/shared/text/language";
 

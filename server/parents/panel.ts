@@ -7,7 +7,8 @@ import { isActive } from "@/server/parents/links";
 import { readRecord, readRecords } from "@/server/sync/read";
 import { reportOf, type Report } from "@/shared/parents/report";
 import type { FollowedStudent } from "@/shared/parents/routes";
-import { DEFAULT_TIMEZONE, PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
+import { DEFAULT_TIMEZONE } from "@/shared/study/records";
 import { todayFor } from "@/shared/study/today";
 
 async function readReport(

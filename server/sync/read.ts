@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 import { records } from "@/drizzle/schema/sync";
 import type { Database } from "@/server/database/database";
-import { GROUP_SEPARATOR } from "@/shared/sync/envelope";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 import type { Kind, Stored } from "@/shared/sync/kinds";
 
 async function select<K extends Kind>(

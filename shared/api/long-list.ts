@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 /** Checks a list only up to its first bad item. Zod would word every fault, and 2 MB can hold a million. */
 export function longList<List extends z.ZodArray>(

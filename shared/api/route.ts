@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import type { z } from "@/shared/zod";
 
 /** Who may call a route. `premium` is a student whose entitlement is current. */
 export type Access = "anyone" | "user" | "student" | "parent" | "premium";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 /** A Turkish keyboard or locale turns i into İ and I into ı; all four mean the same address. */
 function tidyEmail(typed: string): string {

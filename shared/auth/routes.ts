@@ -1,4 +1,3 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import {
   emailSchema,
@@ -7,6 +6,7 @@ import {
   signUpSchema,
 } from "@/shared/auth/credentials";
 import { languageSchema } from "@/shared/text/language";
+import { z } from "@/shared/zod";
 
 export const roleSchema = z.enum(["student", "parent"]);
 export type Role = z.infer<typeof roleSchema>;

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { emailSchema } from "@/shared/auth/credentials";
+import { z } from "@/shared/zod";
 
 export const entitlementSchema = z.object({
   userId: z.string(),

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
+import { z } from "@/shared/zod";
 
 export const MAX_TEX_LENGTH = 2000;
 export const MAX_FORMULAS_PER_CALL = 24;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 /** An upright rectangle; `x` and `y` are its top-left corner. */
 export const boxSchema = z.object({

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
+import { z } from "@/shared/zod";
 
 export const healthRoutes = {
   health: {

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { longList } from "@/shared/api/long-list";
 import type { Route } from "@/shared/api/route";
+import { z } from "@/shared/zod";
 
 export const MAX_INK_STROKES = 1000;
 const MAX_INK_POINTS = 50_000;

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import {
   fileIdSchema,
   fileLimits,
@@ -7,6 +6,7 @@ import {
 import { taskSchema } from "@/shared/study/records";
 import { recordIdSchema } from "@/shared/sync/envelope";
 import { languageSchema } from "@/shared/text/language";
+import { z } from "@/shared/zod";
 
 export const MAX_MESSAGE_LENGTH = 8000;
 export const MAX_TITLE_LENGTH = 80;

@@ -1,4 +1,3 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import {
   MAX_TITLE_LENGTH,
@@ -8,6 +7,7 @@ import {
   typedText,
 } from "@/shared/mentor/messages";
 import { mentorStateSchema } from "@/shared/mentor/state";
+import { z } from "@/shared/zod";
 
 const byId = z.object({ id: z.uuid() });
 const eventStream = "text/event-stream";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 export const mentorStateSchema = z.object({
   status: z.enum(["downloading", "loading", "ready", "unavailable"]),

@@ -32,7 +32,7 @@ export function resolveItem<Item extends MistakeItem>(
   const chosen = item.subjectId !== null || item.topicId !== null;
   const { subjectId, topicId } = chosen ? item : crop;
   const imagePath = crop.pictures.at(-1)?.fileId ?? item.imagePath;
-  return { ...crop, ...item, subjectId, topicId, imagePath };
+  return Object.assign({}, crop, item, { subjectId, topicId, imagePath });
 }
 
 export function toMistake(

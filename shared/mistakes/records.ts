@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { boxSchema } from "@/shared/geometry/box";
-import { daySchema } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
+import { z } from "@/shared/zod";
 
 export const MAX_NOTE_LENGTH = 4_000;
 export const MAX_RICH_TEXT_LENGTH = 40_000;

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { mockProblem } from "@/shared/mocks/validate";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";
-import { daySchema } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
+import { z } from "@/shared/zod";
 
 const count = z.int().min(0).max(200);
 

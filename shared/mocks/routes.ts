@@ -1,7 +1,7 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { recordIdSchema } from "@/shared/sync/envelope";
 import { languageSchema } from "@/shared/text/language";
+import { z } from "@/shared/zod";
 
 export const analysisSchema = z.object({
   analysisStatus: z.enum(["none", "pending", "done", "failed"]),

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { boxSchema } from "@/shared/geometry/box";
 import { pageReadingSchema } from "@/shared/pages/reading";
+import { z } from "@/shared/zod";
 
 /** Everything on a page is placed in page units: from its top-left corner, on a page this wide. */
 export const PAGE_WIDTH = 1000;

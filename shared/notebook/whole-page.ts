@@ -1,4 +1,3 @@
-import { z } from "zod";
 import { longList } from "@/shared/api/long-list";
 import {
   InkWriter,
@@ -22,6 +21,7 @@ import {
   type SavedTextBox,
   TYPED_FONT_SIZE,
 } from "@/shared/notebook/text-layout";
+import { z } from "@/shared/zod";
 
 const strokeSchema = z
   .array(z.tuple([coordinateSchema, coordinateSchema]))

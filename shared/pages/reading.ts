@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { fileIdSchema } from "@/shared/files/routes";
 import { boxSchema } from "@/shared/geometry/box";
+import { z } from "@/shared/zod";
 
 /** The mesh has this many cells along each side of the photo. */
 export const MESH_CELLS = 8;

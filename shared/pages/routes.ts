@@ -1,8 +1,8 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { fileIdSchema, fileLimits } from "@/shared/files/routes";
 import { pageImageSchema, pageReadingSchema } from "@/shared/pages/reading";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";
+import { z } from "@/shared/zod";
 
 export const pageRoutes = {
   fromPdf: {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 /** Without I, O, 0 and 1, which are easily mistaken for each other. */
 export const CODE_LETTERS = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";

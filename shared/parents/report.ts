@@ -1,4 +1,3 @@
-import { z } from "zod";
 import type { MockExam } from "@/shared/mocks/records";
 import { subjectRatios, weakSubjects } from "@/shared/mocks/weakness";
 import { finishedTopicIds } from "@/shared/study/progress";
@@ -7,6 +6,7 @@ import { streakOf } from "@/shared/study/streak";
 import { weekTotals } from "@/shared/study/totals";
 import { trackOf } from "@/shared/syllabus/syllabus";
 import type { Day } from "@/shared/time/day";
+import { z } from "@/shared/zod";
 
 /** All that a parent learns of a student's work. */
 export const reportSchema = z.object({

@@ -1,8 +1,8 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { inviteCodeSchema } from "@/shared/parents/invite-code";
 import { reportSchema } from "@/shared/parents/report";
 import { recordIdSchema } from "@/shared/sync/envelope";
+import { z } from "@/shared/zod";
 
 const parentLinkSchema = z.object({
   id: recordIdSchema,

@@ -1,6 +1,6 @@
-import { z } from "zod";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";
 import { addDays, type Day } from "@/shared/time/day";
+import { z } from "@/shared/zod";
 import {
   type DayMode,
   dayModeSchema,

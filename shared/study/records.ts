@@ -1,15 +1,12 @@
-import { z } from "zod";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";
-import { daySchema } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
+import { z } from "@/shared/zod";
 
 export const MIN_DAILY_MINUTES = 30;
 export const MAX_DAILY_MINUTES = 720;
 export const MAX_LOG_MINUTES = 1440;
 export const MAX_LOG_QUESTIONS = 2000;
 export const DEFAULT_TIMEZONE = "Europe/Istanbul";
-
-/** A student has one profile, under this id. */
-export const PROFILE_ID = "profile";
 
 const syllabusId = z.string().min(1).max(100);
 

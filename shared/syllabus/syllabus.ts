@@ -5,7 +5,7 @@ import KPSS from "./data/kpss.json" with { type: "json" };
 import LGS from "./data/lgs.json" with { type: "json" };
 import YDS from "./data/yds.json" with { type: "json" };
 import YKS from "./data/yks.json" with { type: "json" };
-import { type ExamType, examTypeSchema } from "./exam-type";
+import type { ExamType } from "./exam-type";
 import { type ExamData, expandExam } from "./expand";
 import type {
   Exam,
@@ -58,8 +58,7 @@ function indexOf(examType: ExamType): ExamIndex {
 /** Every id starts with its exam, as in `lgs.fen`. */
 function indexHolding(id: string): ExamIndex | undefined {
   const prefix = id.slice(0, id.indexOf(".")).toUpperCase();
-  const examType = examTypeSchema.options.find((type) => type === prefix);
-  return examType && indexOf(examType);
+  return Object.hasOwn(data, prefix) ? indexOf(prefix as ExamType) : undefined;
 }
 
 export function examOf(examType: ExamType): Exam {

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { versionSchema } from "@/shared/sync/version";
+import { z } from "@/shared/zod";
 
 export const syncLimits = {
   /** Characters of JSON in one record. Android cannot read back a row over 2 MB. */
@@ -15,9 +15,6 @@ export const syncLimits = {
 };
 
 export const recordIdSchema = z.string().regex(/^[\w.:~-]{1,200}$/);
-
-/** A record whose id is `<group>~<rest>` belongs to that group, which can be read alone. */
-export const GROUP_SEPARATOR = "~";
 
 /** A record as it travels. The kind is open, so that a release can carry kinds it does not know. */
 export const envelopeSchema = versionSchema.extend({

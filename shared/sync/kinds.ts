@@ -1,10 +1,10 @@
-import { z } from "zod";
 import { AppError } from "@/shared/api/error";
 import { mistakeKinds } from "@/shared/mistakes/records";
 import { mockKinds } from "@/shared/mocks/records";
 import { notebookKinds } from "@/shared/notebook/records";
 import { studyKinds } from "@/shared/study/records";
 import { recordIdSchema, syncLimits } from "@/shared/sync/envelope";
+import { z } from "@/shared/zod";
 
 export const kinds = {
   ...studyKinds,

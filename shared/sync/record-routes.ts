@@ -1,4 +1,3 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import {
   mistakeCropSchema,
@@ -15,7 +14,8 @@ import {
   topicProgressSchema,
 } from "@/shared/study/records";
 import { recordIdSchema } from "@/shared/sync/envelope";
-import { daySchema } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
+import { z } from "@/shared/zod";
 
 type Shape = Record<string, z.ZodType>;
 

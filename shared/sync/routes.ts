@@ -1,8 +1,8 @@
-import { z } from "zod";
 import type { Route } from "@/shared/api/route";
 import { envelopeSchema, syncLimits } from "@/shared/sync/envelope";
 import { stageSchema } from "@/shared/sync/stages";
 import { versionSchema } from "@/shared/sync/version";
+import { z } from "@/shared/zod";
 
 const revision = z.coerce.number<number>().int().min(0);
 

@@ -1,7 +1,7 @@
-import { z } from "zod";
 import { mockKinds } from "@/shared/mocks/records";
 import { studyKinds } from "@/shared/study/records";
 import { kinds } from "@/shared/sync/kinds";
+import { z } from "@/shared/zod";
 
 /** A new device fetches an account in this order: what the plan needs, the notebooks' lists, then ink. */
 export const stageSchema = z.enum(["plan", "lists", "ink"]);

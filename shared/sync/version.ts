@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 export const versionSchema = z.object({
   /** Epoch milliseconds, by the server's clock as far as the writer knew it. */

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "@/shared/zod";
 
 export const languageSchema = z.enum(["tr", "en"]);
 export type Language = z.infer<typeof languageSchema>;

@@ -1,9 +1,7 @@
 import dayjs from "dayjs";
-import { z } from "zod";
 
 /** A calendar day as `YYYY-MM-DD`. Days sort and compare as strings. */
 export type Day = string;
-export const daySchema = z.iso.date();
 
 /** The calendar day of an instant, in this device's time zone. */
 export function localDay(instant: number | string | Date | dayjs.Dayjs): Day {

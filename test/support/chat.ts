@@ -3,11 +3,8 @@ import { AnswerReader } from "@/dev/answer-reader";
 import type { Account } from "@/dev/api-client";
 import type { RouteInput } from "@/shared/api/route";
 import { mentorRoutes } from "@/shared/mentor/routes";
-import {
-  DEFAULT_TIMEZONE,
-  PROFILE_ID,
-  type TaskKind,
-} from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
+import { DEFAULT_TIMEZONE, type TaskKind } from "@/shared/study/records";
 import { todayFor } from "@/shared/study/today";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import { trackOf } from "@/shared/syllabus/syllabus";

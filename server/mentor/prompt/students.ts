@@ -8,7 +8,7 @@ import { joinMistakes } from "@/shared/mistakes/mistake";
 import { mistakeKinds } from "@/shared/mistakes/records";
 import { summarize } from "@/shared/mistakes/summary";
 import { agendaOf } from "@/shared/plan/agenda";
-import { PROFILE_ID } from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { todayFor } from "@/shared/study/today";
 import { weekStartOf } from "@/shared/time/day";
 

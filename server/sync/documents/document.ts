@@ -6,6 +6,7 @@ import { pushRecords } from "@/server/sync/push";
 import { readRecord } from "@/server/sync/read";
 import { AppError } from "@/shared/api/error";
 import { fileError } from "@/shared/files/errors";
+import { PROFILE_ID } from "@/shared/study/ids";
 import { type Envelope, syncLimits } from "@/shared/sync/envelope";
 import {
   checkFields,
@@ -14,7 +15,6 @@ import {
   type Stored,
 } from "@/shared/sync/kinds";
 import type { Identity, RecordRoutes } from "@/shared/sync/record-routes";
-import { PROFILE_ID } from "@/shared/study/records";
 import { isFromTheFuture } from "@/shared/sync/version";
 
 export interface Target {

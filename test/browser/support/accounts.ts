@@ -3,11 +3,8 @@ import type { Page } from "@playwright/test";
 import { createApiClient } from "@/dev/api-client";
 import { grantMembership } from "@/server/billing/grant";
 import { authRoutes, type Role, type Session } from "@/shared/auth/routes";
-import {
-  DEFAULT_TIMEZONE,
-  PROFILE_ID,
-  type Profile,
-} from "@/shared/study/records";
+import { PROFILE_ID } from "@/shared/study/ids";
+import { DEFAULT_TIMEZONE, type Profile } from "@/shared/study/records";
 import { todayFor } from "@/shared/study/today";
 import { addDays } from "@/shared/time/day";
 import { httpTransport, memoryAccount } from "@/test/support/device";

@@ -1,0 +1,3 @@
+import { z } from "@/shared/zod";
+
+export const daySchema = z.iso.date();
