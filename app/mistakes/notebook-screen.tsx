@@ -1,4 +1,8 @@
-import { type NavigationProp, useNavigation } from "@react-navigation/native";
+import {
+  type NavigationProp,
+  useIsFocused,
+  useNavigation,
+} from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -10,6 +14,7 @@ import { PageList } from "@/components/notebook/page-list";
 import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { TabHeader } from "@/components/ui/top-bar";
+import { useWhileFocused } from "@/hooks/mistakes/use-while-focused";
 
 const parts = ["mistakes", "pages"] as const;
 
@@ -19,6 +24,10 @@ export function NotebookScreen({
   const { t } = useTranslation("mistakes");
   const navigation = useNavigation<NavigationProp<MistakeTabs, "Notebook">>();
   const part = route.params?.show === "pages" ? "pages" : "mistakes";
+  // The tab may be drawn ahead of its first visit, which is too soon to read a year of mistakes.
+  const wasVisited = useWhileFocused(useIsFocused());
+  const list =
+    part === "pages" ? <PageList /> : <MistakeList lead={<ShareCard />} />;
   const partSwitch = (
     <View className="w-3/5 max-w-72">
       <Segmented
@@ -34,7 +43,7 @@ export function NotebookScreen({
       scroll={false}
       header={<TabHeader title={t("tab.title")} action={partSwitch} />}
     >
-      {part === "pages" ? <PageList /> : <MistakeList lead={<ShareCard />} />}
+      {wasVisited && list}
     </Screen>
   );
 }

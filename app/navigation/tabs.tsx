@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { mentorTabs } from "@/app/mentor/screens";
 import { mistakeTabs } from "@/app/mistakes/screens";
 import {
@@ -10,6 +11,7 @@ import {
 import { TabBar } from "@/app/navigation/tab-bar";
 import { TabScene } from "@/app/navigation/tab-scene";
 import { studyTabs } from "@/app/study/screens";
+import { useHasLaunched } from "@/components/ui/load-later";
 
 const Tab = createBottomTabNavigator();
 const tabs = { ...studyTabs, ...mentorTabs, ...mistakeTabs };
@@ -19,11 +21,13 @@ function tabLayout(screen: { children: ReactElement }): ReactElement {
 }
 
 function Tabs(): ReactElement {
+  // A browser lays out the other tabs once it has time, so that the first tap on one is as quick as the rest.
+  const lazy = useHasLaunched((launched) => !launched || Platform.OS !== "web");
   return (
     <Tab.Navigator
       backBehavior="history"
       screenLayout={tabLayout}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {screensOf(tabs).map((screen) => (

@@ -56,7 +56,12 @@ export function PagePicker({
           ))}
         </RowGroup>
       ) : (
-        <List items={rows} keyOf={(_, at) => String(at)} rowHeight={58} renderItem={(row) => <Row {...row} />} />
+        <List
+          items={rows}
+          keyOf={(_, at) => String(at)}
+          rowHeight={58}
+          renderItem={(row) => <Row {...row} />}
+        />
       )}
     </Sheet>
   );

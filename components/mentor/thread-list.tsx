@@ -50,10 +50,13 @@ export function ThreadList({ onStart, onOpen }: ThreadListProps): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <List items={threads.filter(({ title, preview }) =>
+      <List
+        items={threads.filter(({ title, preview }) =>
           matches(`${title} ${preview}`),
         )}
-        keyOf={({ id }) => id} rowHeight={76} renderItem={(item) => (
+        keyOf={({ id }) => id}
+        rowHeight={76}
+        renderItem={(item) => (
           <ThreadRow
             thread={item}
             onOpen={() => onOpen(item.id)}

@@ -80,7 +80,10 @@ export function FacetSheet({
       onClose={onClose}
     >
       {isLong ? (
-        <List items={values} rowHeight={58} keyOf={({ value }) => value}
+        <List
+          items={values}
+          rowHeight={58}
+          keyOf={({ value }) => value}
           renderItem={choice}
         />
       ) : (

@@ -8,11 +8,15 @@ import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useHasLingered } from "@/hooks/ui/use-has-lingered";
 import { plainText } from "@/lib/formulas/plain-text";
 import { sourceLine, topicName } from "@/lib/mistakes/labels";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import { stateOf } from "@/shared/mistakes/state";
 import type { Day } from "@/shared/time/day";
+
+/** A card and its picture together would be too much work for one frame. */
+const LINGER_MS = 35;
 
 interface MistakeCardProps {
   mistake: Mistake;
@@ -35,6 +39,7 @@ export const MistakeCard = memo(function MistakeCard({
   const format = useFormat();
   const { id, pictures, covers, pin } = mistake;
   const picture = pictures.at(-1);
+  const hasLingered = useHasLingered(id, LINGER_MS);
   return (
     <Touchable
       role={selected === undefined ? "button" : "checkbox"}
@@ -53,7 +58,9 @@ export const MistakeCard = memo(function MistakeCard({
         )}
       >
         {picture ? (
-          <CropPicture picture={picture} covers={covers} pin={pin} />
+          hasLingered && (
+            <CropPicture picture={picture} covers={covers} pin={pin} />
+          )
         ) : (
           <Text color="ink" numberOfLines={5} className="px-1">
             {plainText(mistake.questionText) || mistake.note}

@@ -25,7 +25,6 @@ import type { Mistake } from "@/shared/mistakes/mistake";
 
 const TWO_COLUMNS_FROM = 600;
 
-
 interface MistakeListProps {
   opensOn?: MistakeFilter;
   /** Shown above the filters. */
@@ -76,7 +75,8 @@ const FilteredList = memo(function FilteredList({
     (mistakeId: string) => navigation.navigate("Mistake", { mistakeId }),
     [navigation],
   );
-  const renderItem = useCallback((item: Mistake) => (
+  const renderItem = useCallback(
+    (item: Mistake) => (
       <View className="px-1.5 pb-3 web:[contain:content]">
         <MistakeCard
           mistake={item}
@@ -93,7 +93,13 @@ const FilteredList = memo(function FilteredList({
   return (
     <>
       {ids && <SelectionBar shown={shown} selection={selection} />}
-      <List items={shown} renderItem={renderItem} keyOf={idOf} rowHeight={200} gutter={10} columns={width < TWO_COLUMNS_FROM ? 1 : 2}
+      <List
+        items={shown}
+        renderItem={renderItem}
+        keyOf={idOf}
+        rowHeight={200}
+        gutter={10}
+        columns={width < TWO_COLUMNS_FROM ? 1 : 2}
         header={
           <View className="px-1.5 pb-1 pt-3">
             {!!lead && <View className="pb-3">{lead}</View>}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CountRow } from "@/components/mocks/count-row";
@@ -26,7 +26,21 @@ interface SectionCardProps extends SectionReading {
   onChange: (change: Partial<MockDraft>) => void;
 }
 
-export function SectionCard({
+/** All that a card shows comes from its own rows, so typing in one leaves the others alone. */
+function hasSameRows(
+  before: SectionCardProps,
+  { section, draft }: SectionCardProps,
+): boolean {
+  return (
+    section === before.section &&
+    draft.split === before.draft.split &&
+    rowsOf(section, draft).every(
+      ({ id }) => draft.typed[id] === before.draft.typed[id],
+    )
+  );
+}
+
+export const SectionCard = memo(function SectionCard({
   examType,
   section,
   entries,
@@ -112,4 +126,4 @@ export function SectionCard({
       )}
     </Card>
   );
-}
+}, hasSameRows);

@@ -48,11 +48,13 @@ export function PageList(): ReactElement {
 
   return (
     <View className="flex-1">
-      <List items={found ?? []} keyOf={({ id }) => id}
-        renderItem={(item) => (
-          <PageRow page={item} onMenu={setMenuPageId} />
-        )}
-        rowHeight={94} gutter={16} header={
+      <List
+        items={found ?? []}
+        keyOf={({ id }) => id}
+        renderItem={(item) => <PageRow page={item} onMenu={setMenuPageId} />}
+        rowHeight={94}
+        gutter={16}
+        header={
           <View className="gap-3 pb-3 pt-1">
             <NewPageTiles />
             {(typed !== "" || (pages?.length ?? 0) >= SEARCH_FROM) && (

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
@@ -10,18 +10,14 @@ import { Touchable } from "@/components/ui/touchable";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useHasLingered } from "@/hooks/ui/use-has-lingered";
 import type { Stored } from "@/shared/sync/kinds";
 
-/** A row that is only scrolled past neither downloads nor decodes its photo. */
 const LINGER_MS = 200;
 
 function Thumbnail({ fileId }: { fileId: string | null }): ReactElement {
-  const [lingeredOn, setLingeredOn] = useState<string | null>(null);
-  const { uri } = useFileUri(lingeredOn === fileId ? fileId : null);
-  useEffect(() => {
-    const timer = setTimeout(() => setLingeredOn(fileId), LINGER_MS);
-    return () => clearTimeout(timer);
-  }, [fileId]);
+  const hasLingered = useHasLingered(fileId ?? "", LINGER_MS);
+  const { uri } = useFileUri(hasLingered ? fileId : null);
 
   return (
     <View

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { subjectLook } from "@/components/study/subject-look";
@@ -9,18 +9,17 @@ import { Touchable } from "@/components/ui/touchable";
 import type { Completion } from "@/shared/study/progress";
 import type { Subject } from "@/shared/syllabus/types";
 
-interface SubjectRowProps {
+interface SubjectRowProps extends Completion {
   subject: Subject;
-  completion: Completion;
   isOpen: boolean;
-  onPress: () => void;
+  onPress: (subject: Subject) => void;
 }
 
-export function SubjectRow({
+export const SubjectRow = memo(function SubjectRow({
   subject,
-  completion,
   isOpen,
   onPress,
+  ...completion
 }: SubjectRowProps): ReactElement {
   const { t } = useTranslation("study");
   const tally = t("topics.finished", { ...completion });
@@ -28,7 +27,7 @@ export function SubjectRow({
     <Touchable
       aria-expanded={isOpen}
       aria-label={`${subject.name}, ${tally}`}
-      onPress={onPress}
+      onPress={() => onPress(subject)}
       className="flex-1 flex-row items-center gap-3 p-3"
     >
       <ProgressRing
@@ -47,4 +46,4 @@ export function SubjectRow({
       <Icon name={isOpen ? "expand-less" : "expand-more"} color="muted" />
     </Touchable>
   );
-}
+});

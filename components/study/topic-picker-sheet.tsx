@@ -139,9 +139,12 @@ function Picker({
             ? searchTopics(subjects, query).flatMap(rowsOf)
             : browsed()
         }
-        keyOf={(_, at) => String(at)} rowHeight={58} typeOf={(item) => typeof item}
+        keyOf={(_, at) => String(at)}
+        rowHeight={58}
+        typeOf={(item) => typeof item}
         renderItem={renderItem}
-        empty={<NoTopicFound />} gutter={4}
+        empty={<NoTopicFound />}
+        gutter={4}
       />
     </>
   );

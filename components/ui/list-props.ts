@@ -24,8 +24,8 @@ export interface ListProps<Item> {
   header?: ReactElement;
   empty?: ReactElement;
   /** Space at both sides. */
-gutter?: number;
-/** Space under the last row. */
+  gutter?: number;
+  /** Space under the last row. */
   endMargin?: number;
   startsAtEnd?: boolean;
   onScroll?: (position: ScrollPosition) => void;

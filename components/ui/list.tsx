@@ -1,5 +1,10 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useImperativeHandle, useRef, useState } from "react";
+import {
+  type ReactElement,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import type { ListProps } from "@/components/ui/list-props";
 
 /** A list of any length, which draws only the rows near the screen. */
@@ -11,7 +16,8 @@ export function List<Item>({
   columns,
   header,
   empty,
-  gutter, endMargin = 24,
+  gutter,
+  endMargin = 24,
   startsAtEnd,
   onScroll,
   onResize,
@@ -19,11 +25,15 @@ export function List<Item>({
 }: ListProps<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
   const [firstIndex] = useState(startsAtEnd ? items.length - 1 : undefined);
-  useImperativeHandle(ref, () => ({
-    scrollToStart: () => list.current?.scrollToTop({ animated: false }),
-    scrollToEnd: () =>
-      list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToStart: () => list.current?.scrollToTop({ animated: false }),
+      scrollToEnd: () =>
+        list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    }),
+    [],
+  );
 
   return (
     <FlashList
@@ -35,7 +45,10 @@ export function List<Item>({
       numColumns={columns}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: endMargin }}
+      contentContainerStyle={{
+        paddingHorizontal: gutter,
+        paddingBottom: endMargin,
+      }}
       initialScrollIndex={firstIndex}
       // In a list that is read from the top, new rows come in there and should be seen.
       maintainVisibleContentPosition={{ disabled: !startsAtEnd }}

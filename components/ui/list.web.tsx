@@ -1,5 +1,5 @@
 import {
-  memo,
+  Fragment,
   type ReactElement,
   useImperativeHandle,
   useLayoutEffect,
@@ -12,11 +12,16 @@ import type { ListProps } from "@/components/ui/list-props";
 // Virtua turns pointer events off during a scroll, and a streaming answer scrolls all the time.
 const LINE = "pointer-events-auto flex flex-col";
 
-type CellProps<Item> = Pick<ListProps<Item>, "renderItem"> & { item: Item };
-
-const Cell = memo(function Cell<Item>({ item, renderItem }: CellProps<Item>) {
-  return renderItem(item);
-}) as <Item>(props: CellProps<Item>) => ReactElement;
+/** Virtua asks for each line at every scroll event, and skips those that are the same element. */
+function onceEach(
+  lineAt: (line: number) => ReactElement,
+): (_: unknown, line: number) => ReactElement {
+  const lines = new Map<number, ReactElement>();
+  return (_, line) => {
+    if (!lines.has(line)) lines.set(line, lineAt(line));
+    return lines.get(line)!;
+  };
+}
 
 /** In a browser FlashList forces a layout for each row that it measures, so Virtua takes its place. */
 export function List<Item>({
@@ -27,7 +32,8 @@ export function List<Item>({
   columns = 1,
   header,
   empty,
-  gutter, endMargin = 24,
+  gutter,
+  endMargin = 24,
   startsAtEnd,
   onScroll,
   onResize,
@@ -42,13 +48,18 @@ export function List<Item>({
   }, [opensOn]);
 
   const scroller = useRef<HTMLDivElement>(null);
-  useImperativeHandle(ref, () => ({
-    scrollToStart() {
-      if (list.current?.scrollOffset) list.current.scrollTo(0);
-    },
-    // Virtua's own method holds the position for a while, against a student who scrolls away.
-    scrollToEnd: () => scroller.current?.scrollTo({ top: list.current?.scrollSize }),
-  }), []);
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToStart() {
+        if (list.current?.scrollOffset) list.current.scrollTo(0);
+      },
+      // Virtua's own method holds the position for a while, against a student who scrolls away.
+      scrollToEnd: () =>
+        scroller.current?.scrollTo({ top: list.current?.scrollSize }),
+    }),
+    [],
+  );
 
   function lineAt(line: number): ReactElement {
     if (line === 0)
@@ -58,7 +69,8 @@ export function List<Item>({
           {items.length === 0 && empty}
         </div>
       );
-    if (line === lastLine) return <div key="end" style={{ height: endMargin }} />;
+    if (line === lastLine)
+      return <div key="end" style={{ height: endMargin }} />;
     const first = (line - 1) * columns;
     return (
       <div
@@ -66,24 +78,30 @@ export function List<Item>({
         className={LINE}
         style={
           columns > 1
-            ? { display: "grid", gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))` }
+            ? {
+                display: "grid",
+                gridTemplateColumns: `repeat(${columns}, minmax(0, 1fr))`,
+              }
             : undefined
         }
       >
         {items.slice(first, first + columns).map((item, column) => (
-          <Cell key={column} item={item} renderItem={renderItem} />
+          <Fragment key={column}>{renderItem(item)}</Fragment>
         ))}
       </div>
     );
   }
 
   return (
-    <div ref={scroller} className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden [contain:strict]" style={{ paddingInline: gutter }}>
+    <div
+      ref={scroller}
+      className="min-h-0 flex-1 overflow-y-auto overflow-x-hidden [contain:strict]"
+      style={{ paddingInline: gutter }}
+    >
       <Virtualizer
         ref={list}
         data={{ length: lastLine + 1 }}
         itemSize={rowHeight}
-        bufferSize={100}
         keepMounted={[0]}
         onResize={onResize}
         onScroll={(offset) =>
@@ -95,7 +113,7 @@ export function List<Item>({
           })
         }
       >
-        {(_, line) => lineAt(line)}
+        {onceEach(lineAt)}
       </Virtualizer>
     </div>
   );

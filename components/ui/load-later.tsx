@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType, type ReactNode } from "react";
+import { create } from "zustand";
 import { AppError } from "@/shared/api/error";
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -38,11 +39,15 @@ export function loadLater<Props extends object>(
   };
 }
 
+/** True once `loadTheRest` has run. */
+export const useHasLaunched = create<boolean>(() => false);
+
 /** Fetches the remaining code piece by piece, so that every screen opens at once, and offline. */
 export async function loadTheRest(): Promise<void> {
   for (const load of loaders) {
     await new Promise((resolve) => setTimeout(resolve, 30));
     await load().catch(() => undefined);
   }
+  useHasLaunched.setState(true, true);
   performance.mark("all-code-loaded");
 }

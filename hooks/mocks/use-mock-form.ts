@@ -61,6 +61,11 @@ export function useMockForm({
   }));
   const entries = readings.flatMap((reading) => reading.entries);
 
+  const change = useCallback(
+    (changed: Partial<MockDraft>) =>
+      setDraft((last) => ({ ...last, ...changed })),
+    [],
+  );
   const type = useCallback(
     (id: string, counts: TypedCounts) =>
       setDraft((last) => ({ ...last, typed: { ...last.typed, [id]: counts } })),
@@ -94,7 +99,7 @@ export function useMockForm({
     entries,
     problem: tried ? findProblem() : undefined,
     type,
-    change: (change) => setDraft({ ...draft, ...change }),
+    change,
     save() {
       setTried(true);
       if (findProblem()) return haptic("error");
