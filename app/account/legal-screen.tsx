@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 function LegalScreen({ name }: { name: "privacy" | "terms" }): ReactElement {
   const { t } = useTranslation("account");

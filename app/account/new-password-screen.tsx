@@ -3,7 +3,6 @@ import { useMutation } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { AuthFrame } from "@/components/account/auth-frame";
@@ -11,6 +10,7 @@ import { PasswordField } from "@/components/account/credential-fields";
 import { Button } from "@/components/ui/button";
 import { Logo } from "@/components/ui/logo";
 import { ErrorNotice } from "@/components/ui/notice";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";
 import {
   appResetLink,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AccountSection } from "@/components/account/account-section";
 import { AppearanceSection } from "@/components/account/appearance-section";
 import { IdentityCard } from "@/components/account/identity-card";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { deleteAccount, signOut } from "@/lib/session/actions";
 
 export function ParentProfileScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Benefits } from "@/components/billing/benefits";
 import { ManageButton } from "@/components/billing/manage-button";
 import { PremiumGate } from "@/components/billing/premium-gate";
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { usePremium } from "@/hooks/billing/use-premium";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** The Paywall, or for a subscriber the state of the subscription. */
 export function PaywallScreen(): ReactElement {

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AccountSection } from "@/components/account/account-section";
 import { AppearanceSection } from "@/components/account/appearance-section";
 import { IdentityCard } from "@/components/account/identity-card";
@@ -13,6 +12,7 @@ import { useStudentExit } from "@/hooks/account/use-student-exit";
 import { usePremium } from "@/hooks/billing/use-premium";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { PROFILE_ID } from "@/shared/study/ids";
 
 export function ProfileScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AuthFrame } from "@/components/account/auth-frame";
 import { Button } from "@/components/ui/button";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Logo } from "@/components/ui/logo";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { chooseRole, signOut } from "@/lib/session/actions";
 import { roleSchema, type Role } from "@/shared/auth/routes";
 

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { PremiumGate } from "@/components/billing/premium-gate";
 import { ModelNotice } from "@/components/mentor/model-notice";
 import { ThreadList } from "@/components/mentor/thread-list";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function MentorScreen(): ReactElement {
   const { t } = useTranslation("mentor");

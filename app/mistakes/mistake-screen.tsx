@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { MistakeParams } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import { MissingMistake } from "@/components/mistakes/missing-mistake";
@@ -12,6 +11,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useMistake } from "@/hooks/mistakes/use-mistakes";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { questionName, sourceLine } from "@/lib/mistakes/labels";
 
 export function MistakeScreen({

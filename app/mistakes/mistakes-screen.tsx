@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { MistakeParams } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import { MistakeList } from "@/components/mistakes/mistake-list";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** The notebook, opened on one topic or subject. */
 export function MistakesScreen({

@@ -4,7 +4,6 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { MistakeTabs } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
@@ -15,6 +14,7 @@ import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { TabHeader } from "@/components/ui/top-bar";
 import { useWhileFocused } from "@/hooks/mistakes/use-while-focused";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const parts = ["mistakes", "pages"] as const;
 

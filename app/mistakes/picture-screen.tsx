@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { MistakeParams } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import { CoverCanvas } from "@/components/mistakes/cover-canvas";
@@ -11,6 +10,7 @@ import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useMistake } from "@/hooks/mistakes/use-mistakes";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { questionName } from "@/lib/mistakes/labels";
 
 const tools = ["zoom", "cover"] as const;

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { MockParams } from "@/app/mocks/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import { Paywall } from "@/components/billing/paywall";
@@ -16,6 +15,7 @@ import { usePremium } from "@/hooks/billing/use-premium";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { compareMock } from "@/shared/mocks/comparison";
 import { paperName } from "@/shared/mocks/names";

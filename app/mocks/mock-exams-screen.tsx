@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { MockRow } from "@/components/mocks/mock-row";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -10,6 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
 import { useRecords } from "@/hooks/sync/use-records";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { paperName } from "@/shared/mocks/names";
 import { newestFirst } from "@/shared/mocks/weakness";
 

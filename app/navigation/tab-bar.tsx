@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import type { TabParams } from "@/app/navigation/params";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { shadows } from "@/constants/theme";
 import { useNewPage } from "@/hooks/notebook/use-new-page";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const icons: Record<keyof TabParams, IconName> = {
   Home: "home",

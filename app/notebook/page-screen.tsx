@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import type { NotebookParams } from "@/app/notebook/screens";
 import { InkContext } from "@/components/notebook/ink-layer";
@@ -18,6 +17,7 @@ import { TopBar } from "@/components/ui/top-bar";
 import { usePageContent } from "@/hooks/notebook/use-page-content";
 import { usePageSession } from "@/hooks/notebook/use-page-session";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageContent } from "@/lib/notebook/page-content";
 
 export function PageScreen({

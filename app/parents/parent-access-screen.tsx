@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { InviteCard } from "@/components/parents/invite-card";
 import { LinkedParents } from "@/components/parents/linked-parents";
 import { ReportPreview } from "@/components/parents/report-preview";
@@ -10,6 +9,7 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
 import { useParentLinks } from "@/hooks/parents/use-parent-links";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function ParentAccessScreen(): ReactElement {
   const { t } = useTranslation(["parents", "common"]);

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CodeForm } from "@/components/parents/code-form";
 import { ReportView } from "@/components/parents/report-view";
@@ -14,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/components/ui/top-bar";
 import { useParentPanel } from "@/hooks/parents/use-parent-links";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function ParentPanelScreen(): ReactElement {
   const { t } = useTranslation(["parents", "account"]);

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import type { StudyParams } from "@/app/study/screens";
 import { PaceNotice } from "@/components/plan/pace-notice";
@@ -20,6 +19,7 @@ import { useExamForm } from "@/hooks/study/use-exam-form";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useLeaveGuard } from "@/hooks/ui/use-leave-guard";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { saveProfile } from "@/lib/study/profile";
 import type { PlanInput } from "@/shared/plan/student";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DailyMinutesField } from "@/components/study/daily-minutes-field";
 import { ExamChoice } from "@/components/study/exam-choice";
@@ -12,6 +11,7 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useExamForm } from "@/hooks/study/use-exam-form";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { saveProfile } from "@/lib/study/profile";
 import type { ExamSettings } from "@/shared/study/forms";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { PremiumGate } from "@/components/billing/premium-gate";
 import { PaceAdvice } from "@/components/plan/plan-advice";
 import { PlanDays } from "@/components/plan/plan-days";
@@ -15,6 +14,7 @@ import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { addDays, weekStartOf } from "@/shared/time/day";
 
 export function PlanScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TopicActionsSheet } from "@/components/study/topic-actions-sheet";
 import { TopicExtras } from "@/components/study/topic-extras";
@@ -14,6 +13,7 @@ import { useProfile } from "@/hooks/study/use-profile";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { finishWrites } from "@/lib/study/topics";
 import { completionOf, finishedTopicIds } from "@/shared/study/progress";
 import { trackOf } from "@/shared/syllabus/syllabus";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirm } from "@/lib/feedback/confirm";
 
 interface AccountSectionProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import {
   preferencesStore,
   setPreferences,

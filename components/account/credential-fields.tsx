@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { FormField, type FormFieldProps } from "@/components/ui/form-field";
 import { IconButton } from "@/components/ui/icon-button";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<FormFieldProps<Values, Output>, "label">,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/hooks/account/use-session";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation("account");

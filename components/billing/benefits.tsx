@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Row, RowGroup } from "@/components/ui/row";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const benefits = [
   { name: "mentor", icon: "chat-bubble", tone: "primary" },

@@ -1,7 +1,7 @@
 import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { subscriptionService } from "@/lib/billing/subscription-service";
 import { showError } from "@/lib/feedback/toast";
 

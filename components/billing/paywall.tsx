@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Benefits } from "@/components/billing/benefits";
 import { ManageButton } from "@/components/billing/manage-button";
@@ -13,6 +12,7 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useEntitlementCheck, usePremium } from "@/hooks/billing/use-premium";
 import { usePurchase, type PurchaseStep } from "@/hooks/billing/use-purchase";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { subscriptionService } from "@/lib/billing/subscription-service";
 
 export function Paywall(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { aboutLooks } from "@/components/mentor/about-looks";
@@ -8,6 +7,7 @@ import { taskLook } from "@/components/plan/task-look";
 import { Row, RowGroup } from "@/components/ui/row";
 import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";
 import type { Work } from "@/shared/plan/task";

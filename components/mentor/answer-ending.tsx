@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { QuietButton } from "@/components/mentor/quiet-button";
 import { Chip, ChipRow } from "@/components/ui/chip";
@@ -10,6 +9,7 @@ import { usePreloadDrawings } from "@/hooks/formulas/use-drawings";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import type { Answer } from "@/lib/mentor/turns";
 

@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { ErrorNotice } from "@/components/ui/notice";
@@ -9,6 +8,7 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError, showToast } from "@/lib/feedback/toast";
 import { plainLines } from "@/lib/formulas/plain-text";
 import type { Answer } from "@/lib/mentor/turns";

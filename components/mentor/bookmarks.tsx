@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { QuietButton } from "@/components/mentor/quiet-button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Asked } from "@/lib/mentor/turns";
 import { idInMessage } from "@/lib/mistakes/add-from-chat";
 

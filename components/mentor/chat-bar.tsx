@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { ThreadSheet } from "@/components/mentor/thread-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Conversation } from "@/lib/mentor/conversation";
 
 interface ChatBarProps {

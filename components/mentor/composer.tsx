@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { useStore } from "zustand";
 import { DraftAttachment } from "@/components/mentor/draft-attachment";
@@ -12,6 +11,7 @@ import { ErrorNotice } from "@/components/ui/notice";
 import { useMediaPicker } from "@/hooks/media/use-media-picker";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError } from "@/lib/feedback/toast";
 import type { MediaSource } from "@/lib/media/media";
 import { isSendKey } from "@/lib/mentor/send-key";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { attachmentName } from "@/components/mentor/attachment-name";
@@ -11,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useQuestionsOn } from "@/hooks/mentor/use-attachment";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Draft } from "@/lib/mentor/draft";
 import type { PickedQuestion } from "@/shared/mentor/messages";
 

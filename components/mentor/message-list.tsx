@@ -6,7 +6,6 @@ import {
   useRef,
   useState,
 } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { AboutCard } from "@/components/mentor/about-card";
@@ -21,6 +20,7 @@ import { shadows } from "@/constants/theme";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useFollowEnd } from "@/hooks/mentor/use-follow-end";
 import { type Act, useTurnActions } from "@/hooks/mentor/use-turn-actions";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Row, rowsOf } from "@/lib/mentor/rows";
 import { answerBefore } from "@/lib/mentor/turns";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Notice } from "@/components/ui/notice";
 import { useMentorState } from "@/hooks/mentor/use-mentor-state";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** Draws nothing while the model is ready. */
 export function ModelNotice({

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { List } from "@/components/ui/list";
 import { Row, RowGroup, type RowProps } from "@/components/ui/row";
@@ -7,6 +6,7 @@ import { Sheet } from "@/components/ui/sheet";
 import type { NotePlace } from "@/hooks/mentor/use-save-notes";
 import { usePages } from "@/hooks/notebook/use-pages";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Attachment } from "@/lib/mentor/turns";
 
 /** More rows than this get a tall sheet with a list of its own. */

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { MessageBookmark } from "@/components/mentor/bookmarks";
@@ -7,6 +6,7 @@ import { Picture } from "@/components/mentor/picture";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Asked } from "@/lib/mentor/turns";
 
 type BubbleProps = Asked & { act: Act };

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Picture, placedAt, withMargin } from "@/components/mentor/picture";
 import { Button } from "@/components/ui/button";
@@ -9,6 +8,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useQuestionsOn } from "@/hooks/mentor/use-attachment";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import { type Attachment, pagesOf } from "@/lib/mentor/turns";
 import { intersectionOverUnion } from "@/shared/geometry/box";

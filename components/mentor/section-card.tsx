@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { QuestionBookmark } from "@/components/mentor/bookmarks";
@@ -10,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Section } from "@/lib/mentor/answer-sections";
 
 interface SectionProps extends Section {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ThreadRow } from "@/components/mentor/thread-row";
 import { ThreadSheet } from "@/components/mentor/thread-sheet";
@@ -8,6 +7,7 @@ import { List } from "@/components/ui/list";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { useThreads } from "@/hooks/mentor/use-threads";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Thread } from "@/shared/mentor/messages";
 import { searchFor } from "@/shared/text/search";
 

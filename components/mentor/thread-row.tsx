@@ -1,6 +1,5 @@
 import dayjs from "dayjs";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { aboutLooks } from "@/components/mentor/about-looks";
 import { Card } from "@/components/ui/card";
@@ -9,6 +8,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Thread } from "@/shared/mentor/messages";
 
 interface ThreadRowProps {

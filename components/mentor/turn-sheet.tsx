@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AnswerSheet } from "@/components/mentor/answer-sheet";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { PagePicker } from "@/components/mentor/page-picker";
@@ -9,6 +8,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useAddMistake } from "@/hooks/mentor/use-add-mistake";
 import { useSaveNotes } from "@/hooks/mentor/use-save-notes";
 import type { OpenSheet } from "@/hooks/mentor/use-turn-actions";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
 import { attachmentFor, pagesOf } from "@/lib/mentor/turns";

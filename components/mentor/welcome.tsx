@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { AboutCard } from "@/components/mentor/about-card";
@@ -8,6 +7,7 @@ import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
 import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import type { Chat } from "@/hooks/mentor/use-chat";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Starter, startersFor, uncovered } from "@/lib/mentor/starters";
 import { topicNameOf } from "@/shared/mentor/about";
 import type { About } from "@/shared/mentor/messages";

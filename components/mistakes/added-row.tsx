@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Text } from "@/components/ui/text";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { questionName } from "@/lib/mistakes/labels";
 import type { ResolvedItem } from "@/shared/mistakes/mistake";
 

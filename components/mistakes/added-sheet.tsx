@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AddedRow } from "@/components/mistakes/added-row";
 import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
@@ -10,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import type { Adding } from "@/hooks/mistakes/use-add-mistakes";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useRecords } from "@/hooks/sync/use-records";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { groupOf } from "@/lib/mistakes/groups";
 import { resolveItem } from "@/shared/mistakes/mistake";
 

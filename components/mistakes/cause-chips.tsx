@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import { causeSchema } from "@/shared/mistakes/records";
 

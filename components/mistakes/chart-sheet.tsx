@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Section } from "@/components/ui/section";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { facetLabel, facetValues } from "@/lib/mistakes/facets";
 import type { MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { DraftLayer } from "@/components/notebook/draft-layer";
 import { ZoomablePage } from "@/components/notebook/zoomable-page";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { CoverTool } from "@/lib/mistakes/cover-tool";
 import { coversAt, coversFor, stackPictures } from "@/shared/mistakes/covers";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CropImage, type Placement } from "@/components/mistakes/crop-image";
 import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Box, Point } from "@/shared/geometry/box";
 import { boxInFrame, coversOn, isCut, WHOLE } from "@/shared/mistakes/picture";
 import type { Area, Picture } from "@/shared/mistakes/records";

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { List } from "@/components/ui/list";
@@ -7,6 +6,7 @@ import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import {
   type Facet,
   facetLabel,

@@ -1,11 +1,11 @@
 import { type ReactElement, useState, useTransition } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChartSheet } from "@/components/mistakes/chart-sheet";
 import { FacetSheet } from "@/components/mistakes/facet-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Facet, facetLabel, facets } from "@/lib/mistakes/facets";
 import type { MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RichText } from "@/components/formulas/rich-text";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function MentorNote({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation("mistakes");

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function MissingMistake({
   isLoading,

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { StateBadge } from "@/components/mistakes/state-badge";
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useHasLingered } from "@/hooks/ui/use-has-lingered";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { plainText } from "@/lib/formulas/plain-text";
 import { sourceLine, topicName } from "@/lib/mistakes/labels";
 import type { Mistake } from "@/shared/mistakes/mistake";

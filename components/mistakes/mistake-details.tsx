@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CauseChips } from "@/components/mistakes/cause-chips";
 import { MentorNote } from "@/components/mistakes/mentor-note";
@@ -18,6 +17,7 @@ import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useToday } from "@/hooks/study/use-today";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { sourceLine, topicName } from "@/lib/mistakes/labels";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import { stateOf } from "@/shared/mistakes/state";

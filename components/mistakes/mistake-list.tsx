@@ -7,7 +7,6 @@ import {
   useMemo,
   useState,
 } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { FilterBar } from "@/components/mistakes/filter-bar";
 import { ListActions } from "@/components/mistakes/list-actions";
@@ -20,6 +19,7 @@ import { useMistakes } from "@/hooks/mistakes/use-mistakes";
 import { useSelection } from "@/hooks/mistakes/use-selection";
 import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useToday } from "@/hooks/study/use-today";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { filterMistakes, type MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/text-field";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import { MAX_NOTE_LENGTH } from "@/shared/mistakes/records";
 

@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/icon-button";
 import { useToday } from "@/hooks/study/use-today";
 import { useFiles } from "@/hooks/sync/use-files";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError } from "@/lib/feedback/toast";
 import { printRetest } from "@/lib/mistakes/retest/print-retest";
 import type { Mistake } from "@/shared/mistakes/mistake";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PrintButton } from "@/components/mistakes/print-button";
 import { TopicPickerSheet } from "@/components/study/topic-picker-sheet";
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import type { Selection } from "@/hooks/mistakes/use-selection";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
 /** Acts on the selected questions that the filters still show, never on hidden ones. */

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -10,6 +9,7 @@ import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useExam } from "@/hooks/mistakes/use-exam";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { dailyShare, minutesFor } from "@/shared/mistakes/share";
 
 /** Today's share, and the way into solving it. */

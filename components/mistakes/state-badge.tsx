@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/badge";
 import type { Tone } from "@/constants/theme";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { MistakeState } from "@/shared/mistakes/state";
 
 const tones: Record<MistakeState, Tone> = {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TopicSheet } from "@/components/mistakes/topic-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { useSetTopic } from "@/hooks/mistakes/use-set-topic";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { topicName } from "@/lib/mistakes/labels";
 import type { ResolvedItem } from "@/shared/mistakes/mistake";
 import { findTopic } from "@/shared/syllabus/syllabus";

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RichText } from "@/components/formulas/rich-text";
 import { Card } from "@/components/ui/card";
 import { ErrorNotice } from "@/components/ui/notice";
@@ -7,6 +6,7 @@ import { Section } from "@/components/ui/section";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useAdvice } from "@/hooks/mocks/use-advice";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Stored } from "@/shared/sync/kinds";
 
 export function Advice({ mock }: { mock: Stored<"mockExam"> }): ReactElement {

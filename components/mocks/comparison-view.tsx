@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TrendChart } from "@/components/mocks/trend-chart";
 import { Badge } from "@/components/ui/badge";
@@ -8,6 +7,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Comparison, SectionResult } from "@/shared/mocks/comparison";
 
 export function ComparisonView({

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TextField } from "@/components/ui/text-field";
 import type { FieldChain } from "@/hooks/mocks/use-field-chain";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import {
   COUNT_NAMES,
   isCompleteCount,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function MissingMock(): ReactElement {
   const { t } = useTranslation("mocks");

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SectionCard } from "@/components/mocks/section-card";
 import { Button } from "@/components/ui/button";
@@ -12,6 +11,7 @@ import { useFieldChain } from "@/hooks/mocks/use-field-chain";
 import { useMockForm, type MockFormStart } from "@/hooks/mocks/use-mock-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { rowsOf } from "@/shared/mocks/draft";
 import { officialScore, totalNet } from "@/shared/mocks/net";
 

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CountRow } from "@/components/mocks/count-row";
 import { Button } from "@/components/ui/button";
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import {
   rowsOf,
   type MockDraft,

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { classNames } from "@/components/ui/class-names";
@@ -7,6 +6,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useTextFonts } from "@/hooks/notebook/use-text-fonts";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { penSettings } from "@/lib/notebook/pen-settings";
 import { type TextFont, textFontSchema } from "@/shared/notebook/records";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { FontPicker } from "@/components/notebook/font-picker";
 import { Hint } from "@/components/notebook/hint";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import type { PageSession } from "@/lib/notebook/page-session";
 

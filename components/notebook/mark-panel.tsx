@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { AddedSheet } from "@/components/mistakes/added-sheet";
 import { Hint } from "@/components/notebook/hint";
@@ -10,6 +9,7 @@ import { useAddMistakes } from "@/hooks/mistakes/use-add-mistakes";
 import { type NextPage, useNextPage } from "@/hooks/notebook/use-next-page";
 import { useQuestionName } from "@/hooks/notebook/use-question-name";
 import { useOnline } from "@/hooks/ui/use-online";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { delayedPages } from "@/lib/notebook/find-questions";
 import type {
   QuestionMarker,

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
@@ -7,6 +6,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { tintOf } from "@/constants/theme";
 import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const tiles = [
   { source: "camera", icon: "photo-camera", tone: "primary" },

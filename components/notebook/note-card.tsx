@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { type SharedValue } from "react-native-reanimated";
@@ -11,6 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { shadows } from "@/constants/theme";
 import { useNoteDrag } from "@/hooks/notebook/use-note-drag";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageEditor } from "@/lib/notebook/page-editor";
 import type { Camera, Viewport } from "@/shared/notebook/camera";
 import type { MentorNote } from "@/shared/notebook/records";

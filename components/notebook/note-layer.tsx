@@ -1,7 +1,7 @@
 import { type ComponentProps, memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { NoteCard } from "@/components/notebook/note-card";
 import { useQuestionName } from "@/hooks/notebook/use-question-name";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageContent } from "@/lib/notebook/page-content";
 import { isNoteAbout } from "@/shared/notebook/notes";
 import type { PageQuestion } from "@/shared/notebook/questions";

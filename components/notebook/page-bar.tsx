@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { PageMenu } from "@/components/notebook/page-menu";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TopBar } from "@/components/ui/top-bar";
 import { usePageName } from "@/hooks/notebook/use-pages";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageEditor } from "@/lib/notebook/page-editor";
 import type { Stored } from "@/shared/sync/kinds";
 

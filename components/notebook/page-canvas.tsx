@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { DraftLayer } from "@/components/notebook/draft-layer";
 import { InkLayer } from "@/components/notebook/ink-layer";
@@ -10,6 +9,7 @@ import { SelectionFrame } from "@/components/notebook/selection-frame";
 import { TextLayer } from "@/components/notebook/text-layer";
 import { TALLEST_PANEL } from "@/components/notebook/tool-panel";
 import { ZoomablePage } from "@/components/notebook/zoomable-page";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageSession, ShownContent } from "@/lib/notebook/page-session";
 import type { ToolName } from "@/shared/notebook/tools/tools";
 

@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export const PageImage = memo(function PageImage({
   fileId,

@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NewPageTiles } from "@/components/notebook/new-page-tiles";
 import { PageMenu } from "@/components/notebook/page-menu";
@@ -10,6 +9,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { usePages } from "@/hooks/notebook/use-pages";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { searchFor } from "@/shared/text/search";
 
 const SEARCH_FROM = 7;

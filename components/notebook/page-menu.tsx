@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
@@ -7,6 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useDeletePage } from "@/hooks/notebook/use-delete-page";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { asTitle } from "@/lib/notebook/create-pages";
 import { MAX_TITLE_LENGTH, type NotebookPage } from "@/shared/notebook/records";
 

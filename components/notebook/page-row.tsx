@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -11,6 +10,7 @@ import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useHasLingered } from "@/hooks/ui/use-has-lingered";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Stored } from "@/shared/sync/kinds";
 
 const LINGER_MS = 200;

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { FontPicker } from "@/components/notebook/font-picker";
@@ -7,6 +6,7 @@ import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
 import { inkColors } from "@/constants/notebook";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { InkConverter } from "@/lib/notebook/ink-converter";
 import { penSettings } from "@/lib/notebook/pen-settings";
 import { inkColorSchema } from "@/shared/notebook/records";

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { placeOver } from "@/components/notebook/placement";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
 import { shadows } from "@/constants/theme";
 import { useQuestionName } from "@/hooks/notebook/use-question-name";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type {
   QuestionMarker,
   ShownQuestion,

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { DraftLayer } from "@/components/notebook/draft-layer";
@@ -9,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
 import { onPaper } from "@/constants/notebook";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { ScratchPaper } from "@/lib/notebook/scratch-paper";
 
 /** Room to work a question out. It fills its parent and saves nothing. */

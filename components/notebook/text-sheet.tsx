@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { FontChoices } from "@/components/notebook/font-picker";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Typist } from "@/lib/notebook/typist";
 import { MAX_TEXT_LENGTH } from "@/shared/notebook/records";
 import type { SavedTextBox } from "@/shared/notebook/text-layout";

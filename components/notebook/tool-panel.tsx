@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Hint } from "@/components/notebook/hint";
 import { LassoPanel } from "@/components/notebook/lasso-panel";
@@ -8,6 +7,7 @@ import {
   type MarkPanelProps,
 } from "@/components/notebook/mark-panel";
 import { PenPanel } from "@/components/notebook/pen-panel";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageSession } from "@/lib/notebook/page-session";
 import type { ToolName } from "@/shared/notebook/tools/tools";
 

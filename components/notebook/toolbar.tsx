@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { Chip } from "@/components/ui/chip";
@@ -7,6 +6,7 @@ import { classNames } from "@/components/ui/class-names";
 import { Path, Svg } from "@/components/ui/svg";
 import { Touchable } from "@/components/ui/touchable";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageSession } from "@/lib/notebook/page-session";
 
 /** Drawn on a 24-point grid, since the icon font has no eraser and no lasso. */

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FormField } from "@/components/ui/form-field";
 import { Text } from "@/components/ui/text";
 import { useLinkChange } from "@/hooks/parents/use-parent-links";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";
 import { errorCode } from "@/shared/api/error";
 import { parentRoutes } from "@/shared/parents/routes";

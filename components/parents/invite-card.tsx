@@ -1,6 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -8,6 +7,7 @@ import { ErrorNotice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { useLinkChange } from "@/hooks/parents/use-parent-links";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";
 import { showToast } from "@/lib/feedback/toast";
 import { newId } from "@/lib/ids";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useLinkChange } from "@/hooks/parents/use-parent-links";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";
 import { confirm } from "@/lib/feedback/confirm";
 import { parentRoutes, type ParentLink } from "@/shared/parents/routes";

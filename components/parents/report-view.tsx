@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Figures } from "@/components/ui/figures";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Report } from "@/shared/parents/report";
 
 /** Drawn for the parent, and for the student as a preview, so the two cannot differ. */

@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import type { ButtonProps } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { paceOf } from "@/shared/plan/pace";
 import { type PlanInput, studentOf } from "@/shared/plan/student";
 

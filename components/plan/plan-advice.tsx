@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { PaceNotice } from "@/components/plan/pace-notice";
 import { subjectLook } from "@/components/study/subject-look";
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { Chip } from "@/components/ui/chip";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { useFinishTopics } from "@/hooks/study/use-finish-topics";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PlanState } from "@/lib/plan/rebuild";
 import { studentOf, topicsReadyToTick } from "@/shared/plan/student";
 import { findTopic } from "@/shared/syllabus/syllabus";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TaskPreview, TaskRow } from "@/components/plan/task-row";
 import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { WeekDay } from "@/shared/plan/week";
 import type { DayMode } from "@/shared/study/records";
 import { totalMinutes } from "@/shared/study/totals";

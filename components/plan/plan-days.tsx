@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { PlanDay } from "@/components/plan/plan-day";
 import { Button } from "@/components/ui/button";
 import { Figures } from "@/components/ui/figures";
 import { Row, RowGroup } from "@/components/ui/row";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { weekdayModes } from "@/shared/plan/calendar";
 import { type Week, weekGoal } from "@/shared/plan/week";
 import type { Profile } from "@/shared/study/records";

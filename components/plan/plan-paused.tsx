@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Profile } from "@/shared/study/records";
 import { isExamDay } from "@/shared/study/today";
 import type { Day } from "@/shared/time/day";

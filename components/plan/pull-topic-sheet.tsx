@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { TopicPickerSheet } from "@/components/study/topic-picker-sheet";
 import { usePullTopic } from "@/hooks/plan/use-pull-topic";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function PullTopicSheet({
   onClose,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { usePlanState } from "@/hooks/plan/use-plan-state";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError, showToast } from "@/lib/feedback/toast";
 import { newId } from "@/lib/ids";
 import { rebuildPlan } from "@/lib/plan/rebuild";

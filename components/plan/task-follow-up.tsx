@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
 import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { countQuestions } from "@/lib/study/log";
 import type { AgendaTask } from "@/shared/plan/agenda";
 import { activityOf, likelyQuestionCounts, paperOf } from "@/shared/plan/task";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { TaskLook } from "@/components/plan/task-look";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 interface TaskLabelProps {
   look: TaskLook;

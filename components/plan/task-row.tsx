@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { TaskFollowUp } from "@/components/plan/task-follow-up";
@@ -13,6 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useMistakeShare } from "@/hooks/plan/use-mistake-share";
 import { useStore } from "@/hooks/sync/use-store";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { tickTask } from "@/lib/study/log";
 import type { AgendaTask } from "@/shared/plan/agenda";
 import { activityOf } from "@/shared/plan/task";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TaskRow } from "@/components/plan/task-row";
 import { Button } from "@/components/ui/button";
@@ -10,6 +9,7 @@ import { Section } from "@/components/ui/section";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Week } from "@/shared/plan/week";
 import { totalMinutes } from "@/shared/study/totals";
 

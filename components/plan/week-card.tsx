@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { budgetOn } from "@/shared/plan/calendar";
 import { type Week, type WeekDay, weekGoal } from "@/shared/plan/week";
 import type { Profile } from "@/shared/study/records";

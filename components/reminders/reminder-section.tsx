@@ -1,6 +1,5 @@
 import { openSettings } from "expo-linking";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { DateField } from "@/components/ui/date-field";
@@ -8,6 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError } from "@/lib/feedback/toast";
 import {
   preferencesStore,

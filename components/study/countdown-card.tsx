@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StreakBadge } from "@/components/study/streak-badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Profile } from "@/shared/study/records";
 import { daysLeft, isExamDay } from "@/shared/study/today";
 import type { Day } from "@/shared/time/day";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { FormField } from "@/components/ui/form-field";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const COMMON_MINUTES = [60, 90, 120, 180, 240, 300, 360];
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { classNames } from "@/components/ui/class-names";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import { type ExamType, examTypeSchema } from "@/shared/syllabus/exam-type";
 import { examOf, upcomingDates } from "@/shared/syllabus/syllabus";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { DateField } from "@/components/ui/date-field";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import { examTypeSchema } from "@/shared/syllabus/exam-type";
 import { upcomingDates } from "@/shared/syllabus/syllabus";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { TopicList } from "@/components/study/topic-list";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { completionOf, unfinishedUpTo } from "@/shared/study/progress";
 import type { Subject, Topic } from "@/shared/syllabus/types";
 

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { loadLater } from "@/components/ui/load-later";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Tone } from "@/constants/theme";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const LogStudySheet = loadLater(
   async () => (await import("./log-study-sheet")).LogStudySheet,

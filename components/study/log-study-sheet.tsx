@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LoggedEntries } from "@/components/study/logged-entries";
 import { Button } from "@/components/ui/button";
@@ -12,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/study/use-today";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { newId } from "@/lib/ids";
 import { logStudy } from "@/lib/study/log";

@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import type { Stored } from "@/shared/sync/kinds";
 import { type Day, weekStartOf } from "@/shared/time/day";

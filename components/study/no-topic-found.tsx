@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/empty-state";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export function NoTopicFound(): ReactElement {
   const { t } = useTranslation("study");

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useStudentExit } from "@/hooks/account/use-student-exit";
 import { useBackButton } from "@/hooks/ui/use-back-button";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 interface OnboardingBarProps {
   /** From 1. */

@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { useRecords } from "@/hooks/sync/use-records";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Streak, streakOf } from "@/shared/study/streak";
 import type { Day } from "@/shared/time/day";
 

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { usePullTopic } from "@/hooks/plan/use-pull-topic";
 import { useFinishTopics } from "@/hooks/study/use-finish-topics";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { unfinishedUpTo } from "@/shared/study/progress";
 import type { Topic } from "@/shared/syllabus/types";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/badge";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Topic } from "@/shared/syllabus/types";
 
 interface TopicExtrasProps {

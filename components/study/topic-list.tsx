@@ -1,11 +1,11 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import {
   SubjectCards,
   type TopicListProps,
 } from "@/components/study/subject-cards";
 import { SearchField } from "@/components/ui/search-field";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** The syllabus under a search field, which shows each letter before the list catches up. */
 export function TopicList(props: TopicListProps): ReactElement {

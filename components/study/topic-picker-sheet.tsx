@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NoTopicFound } from "@/components/study/no-topic-found";
 import { subjectLook } from "@/components/study/subject-look";
@@ -12,6 +11,7 @@ import { SkeletonList } from "@/components/ui/skeleton";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { searchTopics } from "@/shared/syllabus/search";
 import { findSubject, findTopic, trackOf } from "@/shared/syllabus/syllabus";
 import type { Subject } from "@/shared/syllabus/types";

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { dayModeSchema } from "@/shared/study/records";
 import { weekOf } from "@/shared/time/day";
 

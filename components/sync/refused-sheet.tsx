@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { Row, RowGroup } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
@@ -7,6 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useAccount } from "@/hooks/sync/use-account";
 import { useRecord } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirm } from "@/lib/feedback/confirm";
 import { showError } from "@/lib/feedback/toast";
 import { errorText } from "@/lib/i18n/error-text";

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { RefusedSheet } from "@/components/sync/refused-sheet";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import type { Tone } from "@/constants/theme";
 import { useAccount } from "@/hooks/sync/use-account";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError, showToast } from "@/lib/feedback/toast";
 import { errorText } from "@/lib/i18n/error-text";
 import { type Standing, standingOf } from "@/lib/sync/standing";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirmStore } from "@/lib/feedback/confirm";
 
 export function ConfirmHost(): ReactElement | null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import { errorCode } from "@/shared/api/error";
 

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { useOnline } from "@/hooks/ui/use-online";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 const RECONNECTED_MS = 2200;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { FIELD_TEXT } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { useColors } from "@/hooks/ui/use-colors";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 interface SearchFieldProps {
   label: string;

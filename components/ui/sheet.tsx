@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classNames } from "@/components/ui/class-names";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { ToastHost } from "@/components/ui/toast-host";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 export interface SheetProps {
   visible: boolean;

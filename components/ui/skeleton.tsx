@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { classNames } from "@/components/ui/class-names";
+import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** A bar that stands where content will be. */
 export function Skeleton({ className }: { className?: string }): ReactElement {

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/sync/use-account";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirm } from "@/lib/feedback/confirm";
 import { setReminder } from "@/lib/reminders/reminder";
 import { deleteAccount, signOut } from "@/lib/session/actions";

@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirm } from "@/lib/feedback/confirm";
 import { showError } from "@/lib/feedback/toast";
 import type { MediaSource, PickedMedia } from "@/lib/media/media";

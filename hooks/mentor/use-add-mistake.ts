@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useChats } from "@/hooks/mentor/use-chats";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useAccount } from "@/hooks/sync/use-account";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { hideToast, showToast } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
 import { mistakesOf, type Which } from "@/lib/mentor/turn-mistakes";

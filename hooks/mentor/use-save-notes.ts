@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { useAddNotes } from "@/hooks/notebook/use-add-notes";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { hideToast, showToast } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
 import { splitQuestions } from "@/lib/mentor/split-questions";

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError, showToast } from "@/lib/feedback/toast";
 import {
   editMistakes,

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/study/use-today";
 import { useAccount } from "@/hooks/sync/use-account";
 import { useLeaveGuard } from "@/hooks/ui/use-leave-guard";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { haptic } from "@/lib/feedback/haptics";
 import { newId } from "@/lib/ids";
 import { keepDraft } from "@/lib/mocks/kept-draft";

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useFinishCrops } from "@/hooks/mistakes/use-finish-crops";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showError, showToast } from "@/lib/feedback/toast";
 import { deletePage } from "@/lib/notebook/delete-page";
 

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useRecords } from "@/hooks/sync/use-records";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { newestFirst, type NotebookPage } from "@/shared/notebook/records";
 import type { Stored } from "@/shared/sync/kinds";
 

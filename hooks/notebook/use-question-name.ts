@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageQuestion } from "@/shared/notebook/questions";
 
 /** By printed number. A place on the page counts as the number only where none is printed. */

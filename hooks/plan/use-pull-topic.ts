@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { pullTopic } from "@/lib/study/topics";
 import { hasRoomForTopic } from "@/shared/plan/week";

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { preferencesStore } from "@/lib/preferences/preferences";
 import { setReminder } from "@/lib/reminders/reminder";
 

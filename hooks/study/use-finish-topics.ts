@@ -1,6 +1,6 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "@/hooks/sync/use-store";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { showToast } from "@/lib/feedback/toast";
 import { finishWrites } from "@/lib/study/topics";
 

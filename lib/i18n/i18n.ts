@@ -1,6 +1,5 @@
 import "@/lib/i18n/plural-rules";
 import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
 import { deviceLocale } from "@/lib/i18n/device-locale";
 import { preferencesStore } from "@/lib/preferences/preferences";
 import * as en from "@/locales/en";
@@ -20,7 +19,7 @@ export function currentLanguage(): Language {
   return preferencesStore.getState().language ?? deviceLanguage;
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 void i18n.init({
   lng: currentLanguage(),

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { Notice } from "@/components/ui/notice";
 import { useMistake } from "@/hooks/mistakes/use-mistakes";
 import type { Round } from "@/hooks/mistakes/use-round";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import type { RoundAnswer } from "@/shared/mistakes/round";
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CauseChips } from "@/components/mistakes/cause-chips";
 import { MentorNote } from "@/components/mistakes/mentor-note";
 import { Card } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
 interface DebriefProps {

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MistakeCard } from "@/components/mistakes/mistake-card";
 import { Figures } from "@/components/ui/figures";
@@ -9,6 +8,7 @@ import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import { type RoundAnswer, roundMinutes } from "@/shared/mistakes/round";
 

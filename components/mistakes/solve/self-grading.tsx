@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import type { Round } from "@/hooks/mistakes/use-round";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { sourceLine } from "@/lib/mistakes/labels";
 import type { Mistake } from "@/shared/mistakes/mistake";
 

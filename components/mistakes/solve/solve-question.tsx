@@ -1,5 +1,4 @@
 import { type ReactElement, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
 import { QuestionView } from "@/components/mistakes/question-view";
@@ -12,6 +11,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
 import type { Round } from "@/hooks/mistakes/use-round";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
 /** One question with room to write. Its notes and answer stay hidden until the student has answered. */

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RoundSummary } from "@/components/mistakes/solve/round-summary";
 import { SolveQuestion } from "@/components/mistakes/solve/solve-question";
 import { Button } from "@/components/ui/button";
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
 import { useRound } from "@/hooks/mistakes/use-round";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 import type { RoundScope } from "@/shared/mistakes/round";
 
