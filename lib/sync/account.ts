@@ -26,7 +26,7 @@ export interface Device {
   onWiped?: () => void;
 }
 
-/** One student's records, files and sync on this device. It does nothing until it is used. */
+/** One student's records, files and sync on this device. */
 export class Account {
   readonly store: RecordStore;
   readonly views: Views;
@@ -38,6 +38,7 @@ export class Account {
   private readonly storage: KeyValueStorage;
   private readonly replica: Replica;
   private readonly uploads: UploadQueue;
+  private readonly stopFollowing: (() => void) | undefined;
 
   constructor(private readonly device: Device) {
     this.clock = new Clock(device.now);
@@ -52,6 +53,7 @@ export class Account {
     this.cache = new AccountCache(storage, this.replica);
     this.sync = new SyncEngine(parts, this.uploads);
     this.status = watchStatus(this.replica, this.sync, this.uploads);
+    this.stopFollowing = this.followOtherTabs();
   }
 
   /** Calls the listener after each of the student's writes. Returns a function that stops it. */
@@ -61,8 +63,8 @@ export class Account {
     });
   }
 
-  /** Keeps this tab in step with the others. Returns a function that stops it. */
-  followOtherTabs(): (() => void) | undefined {
+  /** Keeps this tab in step with the others, from before its first read. */
+  private followOtherTabs(): (() => void) | undefined {
     return this.storage.watch?.((keys) => {
       void this.replica.reread(keys);
       if (keys.some((key) => key.startsWith(UPLOADS))) void this.uploads.load();
@@ -97,6 +99,7 @@ export class Account {
 
   /** Removes everything of the account from this device, unsent changes too. */
   async wipe(): Promise<void> {
+    this.stopFollowing?.();
     this.device.onWiped?.();
     await this.replica.wipe();
     await this.device.folder.clear();

@@ -41,7 +41,6 @@ export function keepInSync(
 
   const stoppers = [
     surroundings.onChange(sync),
-    account.followOtherTabs(),
     account.onWrite(() => {
       if (!isWriteWaiting) syncIn(AFTER_WRITE_MS);
       isWriteWaiting = true;
