@@ -6,13 +6,27 @@ const colors = Object.keys(palettes.light).map((name) => [
   `rgb(var(--color-${name}) / <alpha-value>)`,
 ]);
 
+/** Even unused, these give every element in a browser fifty variables, which slows each style change. */
+const costlyPlugins = [
+  "backdropFilter",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "ringWidth",
+  "scrollSnapType",
+  "touchAction",
+  "transform",
+];
+
 export default {
   content: ["./app/**/*.{ts,tsx}", "./components/**/*.{ts,tsx}"],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset declares no exports
   presets: [require("nativewind/preset")],
   darkMode: "class",
-  // Otherwise every element in a browser gets fifty variables, and each style change pays for them.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(costlyPlugins.map((name) => [name, false])),
   theme: {
     colors: {
       ...Object.fromEntries(colors),

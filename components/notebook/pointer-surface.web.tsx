@@ -92,7 +92,7 @@ export function PointerSurface({
       ref={surface}
       role="group"
       aria-label={label}
-      className="absolute inset-0 cursor-crosshair touch-none select-none overflow-clip"
+      className="absolute inset-0 cursor-crosshair select-none overflow-clip [touch-action:none]"
     >
       {children}
     </div>

@@ -23,7 +23,10 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
       <View className="mb-3 h-24 w-24 items-center justify-center">
-        <View className="absolute h-20 w-20 rotate-12 rounded-3xl bg-primary/15" />
+        <View
+          className="absolute h-20 w-20 rounded-3xl bg-primary/15"
+          style={{ transform: [{ rotate: "12deg" }] }}
+        />
         <View className="h-20 w-20 items-center justify-center rounded-3xl border-2 border-primary/40 bg-background">
           <Icon name={icon} size={38} color="primary" />
         </View>

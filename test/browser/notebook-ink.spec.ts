@@ -172,7 +172,7 @@ test("blank paper joins the list only once it is written on or named", async ({
   await page.getByRole("textbox").fill("Türev");
   await press(page, "Save");
   await press(page, "Back");
-  await press(page, "Blank page");
+  await openBlankPage(page);
   await drag(page, [
     { x: 60, y: 220 },
     { x: 160, y: 260 },

@@ -1,6 +1,6 @@
 import { createStudent, openAs } from "./support/accounts";
-import { ask, button, composer, unique } from "./support/chat";
-import { press } from "./support/controls";
+import { ask, composer, unique } from "./support/chat";
+import { openTab, press } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 test("acceptance 12: offline, chat needs a connection, while a mock exam is saved and syncs later", async ({
@@ -19,6 +19,7 @@ test("acceptance 12: offline, chat needs a connection, while a mock exam is save
   await expect(composer(page)).toHaveValue(question);
 
   await press(page, "Back");
+  await openTab(page, "Home");
   await press(page, "Mock Exams");
   await press(page, "Add mock exam");
   await page.getByRole("textbox", { name: "Türkçe: Correct" }).fill("31");
