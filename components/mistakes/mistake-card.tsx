@@ -52,6 +52,7 @@ export const MistakeCard = memo(function MistakeCard({
       )}
     >
       <View
+        testID="crop"
         className={classNames(
           "h-32 overflow-hidden bg-paper p-2",
           pin && "justify-center",
