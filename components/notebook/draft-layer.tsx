@@ -9,6 +9,18 @@ import { linePath } from "@/shared/notebook/ink-path";
 import type { Draft } from "@/shared/notebook/tools/tool";
 
 const ROOM_FOR_WIDTH = 8;
+const REGION_STEP = 125;
+
+/** Grows in steps, since a picture that changes size must be laid out again. */
+function regionAround(bounds: Box): Box {
+  const { x, y, w, h } = padBox(bounds, ROOM_FOR_WIDTH);
+  const down = (at: number): number =>
+    Math.floor(at / REGION_STEP) * REGION_STEP;
+  return boxAround([
+    { x: down(x), y: down(y) },
+    { x: down(x + w) + REGION_STEP, y: down(y + h) + REGION_STEP },
+  ]);
+}
 
 function pictureOf(
   draft: Draft,
@@ -80,7 +92,7 @@ export const DraftLayer = memo(function DraftLayer({
   const picture = draft && pictureOf(draft, scale);
   return (
     picture && (
-      <RegionSvg region={padBox(picture.bounds, ROOM_FOR_WIDTH)} scale={scale}>
+      <RegionSvg region={regionAround(picture.bounds)} scale={scale}>
         {picture.shape}
       </RegionSvg>
     )

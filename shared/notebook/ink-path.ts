@@ -34,13 +34,18 @@ export function linePath(points: readonly Point[]): string {
   return `${path}L${pair(from.x, from.y)}`;
 }
 
+/** The eraser redraws the rest of a batch at each stroke that it takes. */
+const drawn = new WeakMap<readonly Point[], string>();
+
 /** One path for each run of lines in the same pen. */
 export function inkPaths(lines: readonly Line[]): InkPath[] {
   const paths: InkPath[] = [];
   for (const { points, color, width } of lines) {
+    const d = drawn.get(points) ?? linePath(points);
+    drawn.set(points, d);
     const run = paths.at(-1);
-    if (run?.color === color && run.width === width) run.d += linePath(points);
-    else paths.push({ d: linePath(points), color, width });
+    if (run?.color === color && run.width === width) run.d += d;
+    else paths.push({ d, color, width });
   }
   return paths;
 }
