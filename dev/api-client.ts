@@ -1,4 +1,5 @@
 import { AppError } from "@/shared/api/error";
+import { pathOf, type RawInput } from "@/shared/api/path";
 import type { Route, RouteInput, RouteReply } from "@/shared/api/route";
 import { authRoutes, type Role, type Session } from "@/shared/auth/routes";
 
@@ -6,13 +7,6 @@ export interface SendOptions {
   form?: FormData;
   headers?: Record<string, string>;
   signal?: AbortSignal;
-}
-
-/** Any route's input, unchecked, so that bad input can be sent too. */
-export interface RawInput {
-  params?: object;
-  query?: object;
-  body?: unknown;
 }
 
 export interface ApiClient {
@@ -28,16 +22,6 @@ export interface ApiClient {
     input?: RawInput,
     options?: SendOptions,
   ): Promise<Response>;
-}
-
-function pathOf(route: Route, { params = {}, query = {} }: RawInput): string {
-  const path = route.path.replace(/:(\w+)/g, (_, name) =>
-    encodeURIComponent(Reflect.get(params, name)),
-  );
-  const search = new URLSearchParams(
-    Object.entries(query).filter(([, value]) => value !== undefined),
-  );
-  return search.size ? `${path}?${search}` : path;
 }
 
 /** Calls a server from Node, as the holder of `token`. */

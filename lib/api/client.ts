@@ -1,6 +1,7 @@
 import { isOnline } from "@/lib/network/connection";
 import { endSession, sessionStore, updateAccount } from "@/lib/session/session";
 import { AppError } from "@/shared/api/error";
+import { pathOf, type RawInput } from "@/shared/api/path";
 import type { Route, RouteInput, RouteReply } from "@/shared/api/route";
 
 /** Empty on the web, where the backend serves the app itself. */
@@ -9,13 +10,6 @@ const SILENCE_MS = 10_000;
 /** A reply that has begun may take this long to arrive over patchy mobile data. */
 const BODY_MS = 60_000;
 
-type Values = Record<string, string | number | boolean | undefined>;
-interface RequestParts {
-  params?: Values;
-  query?: Values;
-  body?: unknown;
-}
-
 export interface RequestOptions {
   signal?: AbortSignal;
   form?: FormData;
@@ -23,20 +17,8 @@ export interface RequestOptions {
   timeoutMs?: number;
 }
 
-export function urlOf(
-  route: Route,
-  { params = {}, query = {} }: RequestParts = {},
-): string {
-  const path = route.path.replace(/:(\w+)/g, (_, name: string) =>
-    encodeURIComponent(String(params[name])),
-  );
-  const given = Object.entries(query).filter(
-    ([, value]) => value !== undefined,
-  );
-  const search = new URLSearchParams(
-    given.map(([name, value]) => [name, String(value)]),
-  ).toString();
-  return SERVER_URL + path + (search && `?${search}`);
+export function urlOf(route: Route, input?: RawInput): string {
+  return SERVER_URL + pathOf(route, input);
 }
 
 function errorIn(body: string): { code?: string; message?: string } {
@@ -106,7 +88,7 @@ async function within<T>(
 
 async function send(
   route: Route,
-  parts: RequestParts,
+  parts: RawInput,
   options: RequestOptions,
   request: AbortController,
 ): Promise<Response> {
@@ -148,7 +130,7 @@ export const api = {
     const request = new AbortController();
     const response = await send(
       route,
-      (input ?? {}) as RequestParts,
+      (input ?? {}) as RawInput,
       options,
       request,
     );
@@ -163,7 +145,7 @@ export const api = {
     input: RouteInput<R>,
   ): Promise<{ bytes: Uint8Array; type: string }> {
     const request = new AbortController();
-    const response = await send(route, input as RequestParts, {}, request);
+    const response = await send(route, input as RawInput, {}, request);
     const body = await within(BODY_MS, request, () => response.arrayBuffer());
     return {
       bytes: new Uint8Array(body),
@@ -179,7 +161,7 @@ export const api = {
   ): Promise<Response> {
     return send(
       route,
-      (input ?? {}) as RequestParts,
+      (input ?? {}) as RawInput,
       options,
       new AbortController(),
     );

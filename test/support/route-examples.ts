@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import type { ApiClient, RawInput } from "@/dev/api-client";
+import type { ApiClient } from "@/dev/api-client";
 import { grantEvent } from "@/server/billing/grant";
+import type { RawInput } from "@/shared/api/path";
 import type { Route } from "@/shared/api/route";
 import { authRoutes } from "@/shared/auth/routes";
 import { billingRoutes } from "@/shared/billing/routes";
