@@ -5,6 +5,8 @@ import { loadTheRest } from "@/components/ui/load-later";
 import { useEntitlementCheck } from "@/hooks/billing/use-premium";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useOnline } from "@/hooks/ui/use-online";
+// Builds the records' schemas now, and not during the first tick.
+import "@/shared/sync/kinds";
 
 /** What goes on behind a student's screens. */
 export function BackgroundWork(): ReactElement {

@@ -19,7 +19,6 @@ const questionSchema = regionSchema.extend({
   /** The index in `passages` of a text that this question shares with others. */
   passage: z.int().nullable(),
 });
-export type FoundQuestion = z.infer<typeof questionSchema>;
 
 export const pageImageSchema = z.object({
   fileId: fileIdSchema,
