@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { Text as Run, View } from "react-native";
+import { View } from "react-native";
 import { PiecePicture } from "@/components/formulas/piece-picture";
 import {
   formulaScale,
   type TextSize,
   textSizes,
 } from "@/components/formulas/text-sizes";
+import { BaseText } from "@/components/ui/base-text";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { useDrawings } from "@/hooks/formulas/use-drawings";
@@ -37,7 +38,7 @@ function lineHeightFor(pieces: Piece[], size: TextSize): number {
 function runOf({ text, bold, italic, code }: TextSpan, key: number): ReactNode {
   if (!bold && !italic && !code) return text;
   return (
-    <Run
+    <BaseText
       key={key}
       className={classNames(
         bold && "font-bold",
@@ -46,7 +47,7 @@ function runOf({ text, bold, italic, code }: TextSpan, key: number): ReactNode {
       )}
     >
       {text}
-    </Run>
+    </BaseText>
   );
 }
 
@@ -62,6 +63,7 @@ function viewsOf(
       {...(at === 0
         ? { accessible: true, role: "img", "aria-label": label }
         : { "aria-hidden": true })}
+      className="web:inline-flex"
       style={{
         width: piece.width * scale,
         height: piece.ascent * scale,
@@ -104,11 +106,11 @@ export function Paragraph({
     if (!suffix.text) return views;
     return [
       ...views.slice(0, -1),
-      <Run key="end" className="web:whitespace-nowrap">
+      <BaseText key="end" className="web:whitespace-nowrap">
         {views.at(-1)}
         {WORD_JOINER}
         {runOf(suffix, -1)}
-      </Run>,
+      </BaseText>,
     ];
   }
 

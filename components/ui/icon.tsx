@@ -1,6 +1,6 @@
+import { BaseText } from "@/components/ui/base-text";
 import glyphs from "@/constants/icons.json" with { type: "json" };
 import type { ReactElement } from "react";
-import { Text } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-colors";
 
@@ -20,7 +20,7 @@ export function Icon({
 }: IconProps): ReactElement {
   const colors = useColors();
   return (
-    <Text
+    <BaseText
       aria-hidden
       selectable={false}
       allowFontScaling={false}
@@ -33,6 +33,6 @@ export function Icon({
       }}
     >
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </BaseText>
   );
 }

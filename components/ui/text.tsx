@@ -1,8 +1,5 @@
 import type { ReactElement } from "react";
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from "react-native";
+import { BaseText, type BaseTextProps } from "@/components/ui/base-text";
 import { classNames } from "@/components/ui/class-names";
 import type { ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-colors";
@@ -22,7 +19,7 @@ const variants = {
   code: "font-mono text-[14px] leading-[21px]",
 };
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends BaseTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
 }
@@ -36,10 +33,10 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={2}
       className={classNames("text-foreground", variants[variant], className)}
-      style={color ? [{ color: colors[color] }, style] : style}
+      style={color ? { color: colors[color], ...style } : style}
       {...rest}
     />
   );

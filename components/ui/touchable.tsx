@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps } from "react-native";
+import {
+  BasePressable,
+  type BasePressableProps,
+} from "@/components/ui/base-pressable";
 import { classNames } from "@/components/ui/class-names";
 import { haptic, type HapticEffect } from "@/lib/feedback/haptics";
 
-export interface TouchableProps extends PressableProps {
+export interface TouchableProps extends BasePressableProps {
   feedback?: HapticEffect;
 }
 
@@ -16,7 +19,7 @@ export function Touchable({
   ...rest
 }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <BasePressable
       role="button"
       disabled={disabled}
       className={classNames(
@@ -24,9 +27,9 @@ export function Touchable({
         disabled && "opacity-40",
         className,
       )}
-      onPress={(event) => {
+      onPress={() => {
         haptic(feedback);
-        onPress?.(event);
+        onPress?.();
       }}
       {...rest}
     />
