@@ -22,15 +22,19 @@
     max-width: 100%;
     overflow: hidden;
   }
+  .base-view,
   .base-pressable {
     position: relative;
     z-index: 0;
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
+    align-content: flex-start;
     align-items: stretch;
     min-width: 0;
     min-height: 0;
+  }
+  .base-pressable {
     text-align: start;
     touch-action: manipulation;
   }

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { AuthFrame } from "@/components/account/auth-frame";
 import {
@@ -14,6 +13,7 @@ import { Button } from "@/components/ui/button";
 import { Wordmark } from "@/components/ui/logo";
 import { ErrorNotice, Notice } from "@/components/ui/notice";
 import { Segmented } from "@/components/ui/segmented";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";

@@ -4,7 +4,6 @@ import {
   useNavigation,
 } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { MistakeTabs } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
 import { MistakeList } from "@/components/mistakes/mistake-list";
@@ -13,6 +12,7 @@ import { PageList } from "@/components/notebook/page-list";
 import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { TabHeader } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useWhileFocused } from "@/hooks/mistakes/use-while-focused";
 import { useTranslation } from "@/hooks/ui/use-translation";
 

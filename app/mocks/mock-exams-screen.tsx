@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 import { MockRow } from "@/components/mocks/mock-row";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { TopBar } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { paperName } from "@/shared/mocks/names";

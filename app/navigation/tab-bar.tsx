@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import type { TabParams } from "@/app/navigation/params";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { shadows } from "@/constants/theme";
 import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useTranslation } from "@/hooks/ui/use-translation";

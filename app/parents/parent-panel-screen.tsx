@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { CodeForm } from "@/components/parents/code-form";
 import { ReportView } from "@/components/parents/report-view";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
@@ -11,6 +10,7 @@ import { Section } from "@/components/ui/section";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useParentPanel } from "@/hooks/parents/use-parent-links";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

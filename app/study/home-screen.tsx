@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { PlanPaused } from "@/components/plan/plan-paused";
 import { TodaysTasks } from "@/components/plan/todays-tasks";
 import { WeekOutlook } from "@/components/plan/week-outlook";
@@ -10,6 +9,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { TabHeader } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";

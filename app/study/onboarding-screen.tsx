@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { DailyMinutesField } from "@/components/study/daily-minutes-field";
 import { ExamChoice } from "@/components/study/exam-choice";
 import { ExamDateField } from "@/components/study/exam-date-field";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useExamForm } from "@/hooks/study/use-exam-form";
 import { useStore } from "@/hooks/sync/use-store";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback, useState } from "react";
-import { View } from "react-native";
 import { TopicActionsSheet } from "@/components/study/topic-actions-sheet";
 import { TopicExtras } from "@/components/study/topic-extras";
 import { TopicList } from "@/components/study/topic-list";
@@ -8,6 +7,7 @@ import { Screen } from "@/components/ui/screen";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { Text } from "@/components/ui/text";
 import { TabHeader } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useRecords } from "@/hooks/sync/use-records";

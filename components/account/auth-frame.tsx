@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 interface AuthFrameProps {
   header?: ReactNode;

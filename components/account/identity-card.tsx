@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useSession } from "@/hooks/account/use-session";
 import { useTranslation } from "@/hooks/ui/use-translation";
 

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Benefits } from "@/components/billing/benefits";
 import { ManageButton } from "@/components/billing/manage-button";
 import { Button, type ButtonProps } from "@/components/ui/button";
@@ -10,6 +9,7 @@ import { ErrorState } from "@/components/ui/empty-state";
 import { ErrorNotice, Notice } from "@/components/ui/notice";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useEntitlementCheck, usePremium } from "@/hooks/billing/use-premium";
 import { usePurchase, type PurchaseStep } from "@/hooks/billing/use-purchase";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { PiecePicture } from "@/components/formulas/piece-picture";
 import { formulaScale, type TextSize } from "@/components/formulas/text-sizes";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useDrawings } from "@/hooks/formulas/use-drawings";
 import { readableTex } from "@/lib/formulas/readable-tex";
 import type { Formula } from "@/shared/formulas/routes";

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { PiecePicture } from "@/components/formulas/piece-picture";
 import {
   formulaScale,
@@ -9,6 +8,7 @@ import {
 import { BaseText } from "@/components/ui/base-text";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useDrawings } from "@/hooks/formulas/use-drawings";
 import type { Span, TextSpan } from "@/lib/formulas/markdown";
 import { readableTex } from "@/lib/formulas/readable-tex";

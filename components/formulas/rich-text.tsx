@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { FormulaBox } from "@/components/formulas/formula-box";
 import { Paragraph } from "@/components/formulas/paragraph";
 import { Table } from "@/components/formulas/table";
 import type { TextSize } from "@/components/formulas/text-sizes";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { type Block, parseMarkdown } from "@/lib/formulas/markdown";
 
 function viewOf(block: Block, key: number, size: TextSize): ReactElement {

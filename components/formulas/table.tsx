@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { Paragraph } from "@/components/formulas/paragraph";
+import { View } from "@/components/ui/view";
 import type { Span } from "@/lib/formulas/markdown";
 import { textOfSpans } from "@/lib/formulas/plain-text";
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { aboutLooks } from "@/components/mentor/about-looks";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { taskLook } from "@/components/plan/task-look";
 import { Row, RowGroup } from "@/components/ui/row";
+import { View } from "@/components/ui/view";
 import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

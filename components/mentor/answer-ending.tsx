@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { QuietButton } from "@/components/mentor/quiet-button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { usePreloadDrawings } from "@/hooks/formulas/use-drawings";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import type { Act } from "@/hooks/mentor/use-turn-actions";

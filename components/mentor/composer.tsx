@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 import { useStore } from "zustand";
 import { DraftAttachment } from "@/components/mentor/draft-attachment";
 import { ModelNotice } from "@/components/mentor/model-notice";
@@ -8,6 +8,7 @@ import { classNames } from "@/components/ui/class-names";
 import { FIELD_TEXT } from "@/components/ui/field-frame";
 import { IconButton } from "@/components/ui/icon-button";
 import { ErrorNotice } from "@/components/ui/notice";
+import { View } from "@/components/ui/view";
 import { useMediaPicker } from "@/hooks/media/use-media-picker";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useColors } from "@/hooks/ui/use-colors";

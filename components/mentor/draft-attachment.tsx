@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { Picture } from "@/components/mentor/picture";
@@ -9,6 +8,7 @@ import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useQuestionsOn } from "@/hooks/mentor/use-attachment";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Draft } from "@/lib/mentor/draft";

@@ -6,7 +6,6 @@ import {
   useRef,
   useState,
 } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { AboutCard } from "@/components/mentor/about-card";
 import { AnswerEnding } from "@/components/mentor/answer-ending";
@@ -16,6 +15,7 @@ import { TurnSheet } from "@/components/mentor/turn-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { List } from "@/components/ui/list";
 import type { ListHandle } from "@/components/ui/list-props";
+import { View } from "@/components/ui/view";
 import { shadows } from "@/constants/theme";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useFollowEnd } from "@/hooks/mentor/use-follow-end";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Notice } from "@/components/ui/notice";
+import { View } from "@/components/ui/view";
 import { useMentorState } from "@/hooks/mentor/use-mentor-state";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { View, type ViewStyle } from "react-native";
 import { Icon } from "@/components/ui/icon";
+import { placeAt } from "@/components/ui/place-at";
+import { View } from "@/components/ui/view";
 import { usePageUri } from "@/hooks/mentor/use-attachment";
 import type { Attachment } from "@/lib/mentor/turns";
 import { type Box, padBox } from "@/shared/geometry/box";
@@ -9,17 +10,6 @@ import { WHOLE } from "@/shared/mistakes/picture";
 
 /** The finder's boxes touch the print. */
 export const withMargin = (box: Box): Box => padBox(box, 0.01);
-
-/** Lays a view over a part of its parent, given in fractions. */
-export function placedAt({ x, y, w, h }: Box): ViewStyle {
-  return {
-    position: "absolute",
-    left: `${100 * x}%`,
-    top: `${100 * y}%`,
-    width: `${100 * w}%`,
-    height: `${100 * h}%`,
-  };
-}
 
 interface PictureProps {
   attachment: Attachment | null;
@@ -57,7 +47,7 @@ export function Picture({
         {uri ? (
           <View
             className="bg-paper"
-            style={placedAt({ x: -x / w, y: -y / h, w: 1 / w, h: 1 / h })}
+            style={placeAt({ x: -x / w, y: -y / h, w: 1 / w, h: 1 / h })}
           >
             <Image
               source={{ uri }}

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { attachmentName } from "@/components/mentor/attachment-name";
 import { MessageBookmark } from "@/components/mentor/bookmarks";
 import { Picture } from "@/components/mentor/picture";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Asked } from "@/lib/mentor/turns";

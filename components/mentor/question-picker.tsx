@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
-import { Picture, placedAt, withMargin } from "@/components/mentor/picture";
+import { Picture, withMargin } from "@/components/mentor/picture";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
+import { placeAt } from "@/components/ui/place-at";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useQuestionsOn } from "@/hooks/mentor/use-attachment";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
@@ -32,7 +33,7 @@ function QuestionBox({
   const isPicked =
     picked?.page === page && intersectionOverUnion(picked.box, box) > 0.5;
   return (
-    <View className="justify-center" style={placedAt(withMargin(box))}>
+    <View className="justify-center" style={placeAt(withMargin(box))}>
       <Touchable
         role="radio"
         aria-checked={isPicked}

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { RichText } from "@/components/formulas/rich-text";
 import { QuestionBookmark } from "@/components/mentor/bookmarks";
 import { Badge } from "@/components/ui/badge";
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import type { Act } from "@/hooks/mentor/use-turn-actions";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

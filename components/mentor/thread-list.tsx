@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { ThreadRow } from "@/components/mentor/thread-row";
 import { ThreadSheet } from "@/components/mentor/thread-sheet";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { View } from "@/components/ui/view";
 import { useThreads } from "@/hooks/mentor/use-threads";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Thread } from "@/shared/mentor/messages";

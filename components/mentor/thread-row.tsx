@@ -1,12 +1,12 @@
 import dayjs from "dayjs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { aboutLooks } from "@/components/mentor/about-looks";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Thread } from "@/shared/mentor/messages";

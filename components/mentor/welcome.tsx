@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 import { AboutCard } from "@/components/mentor/about-card";
 import { Chip } from "@/components/ui/chip";
 import { Logo } from "@/components/ui/logo";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useAboutMistake } from "@/hooks/mentor/use-about-mistake";
 import type { Chat } from "@/hooks/mentor/use-chat";
 import { useTranslation } from "@/hooks/ui/use-translation";

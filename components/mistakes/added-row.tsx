@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { questionName } from "@/lib/mistakes/labels";
@@ -37,7 +37,7 @@ export function AddedRow({
         className={`items-center justify-center overflow-hidden rounded-xl border border-border bg-paper ${frame}`}
         style={{
           height: height + 2 * PAPER_MARGIN,
-          paddingHorizontal: PAPER_MARGIN,
+          paddingInline: PAPER_MARGIN,
         }}
       >
         {picture && (

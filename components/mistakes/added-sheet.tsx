@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { AddedRow } from "@/components/mistakes/added-row";
 import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
 import { TopicChips } from "@/components/mistakes/topic-chips";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Adding } from "@/hooks/mistakes/use-add-mistakes";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useRecords } from "@/hooks/sync/use-records";

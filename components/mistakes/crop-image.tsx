@@ -1,10 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
-
-export type Placement = { position: "absolute" } & Record<
-  "left" | "top" | "width" | "height",
-  `${number}%`
->;
+import type { Placement } from "@/components/ui/place-at";
 
 export interface CropImageProps {
   uri: string;

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { CropImage, type Placement } from "@/components/mistakes/crop-image";
+import { CropImage } from "@/components/mistakes/crop-image";
+import { placeAt, type Placement } from "@/components/ui/place-at";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { onPaper } from "@/constants/notebook";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { useTranslation } from "@/hooks/ui/use-translation";
@@ -65,15 +66,4 @@ export function CropPicture({
       )}
     </View>
   );
-}
-
-/** Lays a view over a box given in fractions of its parent. */
-function placeAt({ x, y, w, h }: Box): Placement {
-  return {
-    position: "absolute",
-    left: `${x * 100}%`,
-    top: `${y * 100}%`,
-    width: `${w * 100}%`,
-    height: `${h * 100}%`,
-  };
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { View, type ViewProps } from "react-native";
+import { View, type ViewProps } from "@/components/ui/view";
 
 const DOUBLE_TAP_MS = 300;
 
@@ -10,5 +10,7 @@ export function DoubleTapGuard(props: ViewProps): ReactElement {
     const timer = setTimeout(() => setTakesTaps(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return <View {...props} pointerEvents={takesTaps ? "auto" : "none"} />;
+  return (
+    <View {...props} style={{ pointerEvents: takesTaps ? "auto" : "none" }} />
+  );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Badge } from "@/components/ui/badge";
 import { List } from "@/components/ui/list";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
+import { View } from "@/components/ui/view";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

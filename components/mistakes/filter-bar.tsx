@@ -1,10 +1,10 @@
 import { type ReactElement, useState, useTransition } from "react";
-import { View } from "react-native";
 import { ChartSheet } from "@/components/mistakes/chart-sheet";
 import { FacetSheet } from "@/components/mistakes/facet-sheet";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchField } from "@/components/ui/search-field";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Facet, facetLabel, facets } from "@/lib/mistakes/facets";
 import type { MistakeFilter } from "@/shared/mistakes/filter";

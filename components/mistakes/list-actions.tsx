@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PrintButton } from "@/components/mistakes/print-button";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { isNarrowed, type MistakeFilter } from "@/shared/mistakes/filter";
 import type { Mistake } from "@/shared/mistakes/mistake";

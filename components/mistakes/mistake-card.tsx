@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { StateBadge } from "@/components/mistakes/state-badge";
 import { CheckMark } from "@/components/ui/check-mark";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useHasLingered } from "@/hooks/ui/use-has-lingered";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { CauseChips } from "@/components/mistakes/cause-chips";
 import { MentorNote } from "@/components/mistakes/mentor-note";
 import { NoteField } from "@/components/mistakes/note-field";
@@ -13,6 +12,7 @@ import { Row, RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useToday } from "@/hooks/study/use-today";
 import { useRecord } from "@/hooks/sync/use-records";

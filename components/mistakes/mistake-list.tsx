@@ -7,7 +7,7 @@ import {
   useMemo,
   useState,
 } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { FilterBar } from "@/components/mistakes/filter-bar";
 import { ListActions } from "@/components/mistakes/list-actions";
 import { MistakeCard } from "@/components/mistakes/mistake-card";
@@ -15,6 +15,7 @@ import { SelectionBar } from "@/components/mistakes/selection-bar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { View } from "@/components/ui/view";
 import { useMistakes } from "@/hooks/mistakes/use-mistakes";
 import { useSelection } from "@/hooks/mistakes/use-selection";
 import { useNewPage } from "@/hooks/notebook/use-new-page";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useExam } from "@/hooks/mistakes/use-exam";
 import { type Option, optionSchema } from "@/shared/mistakes/records";
 import { examOf } from "@/shared/syllabus/syllabus";

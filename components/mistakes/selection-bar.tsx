@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { PrintButton } from "@/components/mistakes/print-button";
 import { TopicPickerSheet } from "@/components/study/topic-picker-sheet";
 import { CheckMark } from "@/components/ui/check-mark";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import type { Selection } from "@/hooks/mistakes/use-selection";
 import { useTranslation } from "@/hooks/ui/use-translation";

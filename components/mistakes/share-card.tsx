@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useExam } from "@/hooks/mistakes/use-exam";
 import { useToday } from "@/hooks/study/use-today";

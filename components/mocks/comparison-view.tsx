@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { TrendChart } from "@/components/mocks/trend-chart";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Comparison, SectionResult } from "@/shared/mocks/comparison";

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { TextField } from "@/components/ui/text-field";
+import { View } from "@/components/ui/view";
 import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import {

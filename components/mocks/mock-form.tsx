@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { SectionCard } from "@/components/mocks/section-card";
 import { Button } from "@/components/ui/button";
 import { DateField } from "@/components/ui/date-field";
@@ -7,6 +6,7 @@ import { Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TopBar } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { useFieldChain } from "@/hooks/mocks/use-field-chain";
 import { useMockForm, type MockFormStart } from "@/hooks/mocks/use-mock-form";
 import { useToday } from "@/hooks/study/use-today";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { totalNet } from "@/shared/mocks/net";

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { CountRow } from "@/components/mocks/count-row";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { FieldChain } from "@/hooks/mocks/use-field-chain";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { classNames } from "@/components/ui/class-names";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useTextFonts } from "@/hooks/notebook/use-text-fonts";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { penSettings } from "@/lib/notebook/pen-settings";

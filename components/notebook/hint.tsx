@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useColors } from "@/hooks/ui/use-colors";
 
 interface HintProps {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { Path, Svg } from "@/components/ui/svg";
+import { View } from "@/components/ui/view";
 import { inkColors } from "@/constants/notebook";
 import type { Box } from "@/shared/geometry/box";
 import { inkPaths } from "@/shared/notebook/ink-path";

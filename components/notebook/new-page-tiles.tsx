@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { tintOf } from "@/constants/theme";
 import { useNewPage } from "@/hooks/notebook/use-new-page";
 import { useColors } from "@/hooks/ui/use-colors";

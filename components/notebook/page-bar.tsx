@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { PageMenu } from "@/components/notebook/page-menu";
 import { IconButton } from "@/components/ui/icon-button";
 import { TopBar } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import { usePageName } from "@/hooks/notebook/use-pages";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

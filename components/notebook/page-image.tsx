@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
 import { memo, type ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { onPaper } from "@/constants/notebook";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { useTranslation } from "@/hooks/ui/use-translation";

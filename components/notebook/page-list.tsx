@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { View } from "react-native";
 import { NewPageTiles } from "@/components/notebook/new-page-tiles";
 import { PageMenu } from "@/components/notebook/page-menu";
 import { PageRow } from "@/components/notebook/page-row";
@@ -7,6 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { View } from "@/components/ui/view";
 import { usePages } from "@/hooks/notebook/use-pages";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useFileUri } from "@/hooks/sync/use-file-uri";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useFormat } from "@/hooks/ui/use-format";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { FontPicker } from "@/components/notebook/font-picker";
 import { Chip } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { inkColors } from "@/constants/notebook";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { InkConverter } from "@/lib/notebook/ink-converter";

@@ -1,4 +1,4 @@
-import type { ViewStyle } from "react-native";
+import type { BoxStyle } from "@/components/ui/view";
 import type { Box } from "@/shared/geometry/box";
 
 /** Lays a view over a box of the page, with a margin in screen points. */
@@ -6,7 +6,7 @@ export function placeOver(
   { x, y, w, h }: Box,
   scale: number,
   margin = 0,
-): ViewStyle {
+): BoxStyle {
   return {
     position: "absolute",
     left: x * scale - margin,

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import { useStore } from "zustand";
 import { placeOver } from "@/components/notebook/placement";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { onPaper } from "@/constants/notebook";
 import { shadows } from "@/constants/theme";
 import { useQuestionName } from "@/hooks/notebook/use-question-name";
@@ -122,14 +123,14 @@ function Handles({ question, scale }: QuestionProps): ReactElement {
       {!question.box && (
         <View
           className="rounded-lg border-[1.5px] border-dashed"
-          style={[placeOver(frame, scale), look]}
+          style={{ ...placeOver(frame, scale), ...look }}
         />
       )}
       {cornersOf(frame).map((corner, index) => (
         <View
           key={index}
           className="rounded-full border-2 bg-white"
-          style={[placeOver(boxAround([corner]), scale, 6), look]}
+          style={{ ...placeOver(boxAround([corner]), scale, 6), ...look }}
         />
       ))}
     </>

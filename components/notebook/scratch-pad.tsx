@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { DraftLayer } from "@/components/notebook/draft-layer";
 import { InkLines } from "@/components/notebook/ink-svg";
@@ -7,6 +6,7 @@ import { PointerSurface } from "@/components/notebook/pointer-surface";
 import { IconButton } from "@/components/ui/icon-button";
 import { Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { onPaper } from "@/constants/notebook";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { ScratchPaper } from "@/lib/notebook/scratch-paper";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { placeOver } from "@/components/notebook/placement";
+import { View } from "@/components/ui/view";
 import type { PageSession } from "@/lib/notebook/page-session";
 import { boundsOf } from "@/shared/notebook/stroke";
 

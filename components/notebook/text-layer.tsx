@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { Text, View } from "react-native";
+import { Text } from "react-native";
 import { useStore } from "zustand";
 import { placeOver } from "@/components/notebook/placement";
+import { View } from "@/components/ui/view";
 import { onPaper } from "@/constants/notebook";
 import { useTextFonts } from "@/hooks/notebook/use-text-fonts";
 import type { PageSession } from "@/lib/notebook/page-session";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { FontChoices } from "@/components/notebook/font-picker";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Typist } from "@/lib/notebook/typist";
 import { MAX_TEXT_LENGTH } from "@/shared/notebook/records";

@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { Hint } from "@/components/notebook/hint";
 import { LassoPanel } from "@/components/notebook/lasso-panel";
 import {
@@ -7,6 +6,7 @@ import {
   type MarkPanelProps,
 } from "@/components/notebook/mark-panel";
 import { PenPanel } from "@/components/notebook/pen-panel";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageSession } from "@/lib/notebook/page-session";
 import type { ToolName } from "@/shared/notebook/tools/tools";

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { useStore } from "zustand";
 import { Chip } from "@/components/ui/chip";
 import { classNames } from "@/components/ui/class-names";
 import { Path, Svg } from "@/components/ui/svg";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { PageSession } from "@/lib/notebook/page-session";

@@ -1,10 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useLinkChange } from "@/hooks/parents/use-parent-links";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

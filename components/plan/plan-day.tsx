@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { TaskPreview, TaskRow } from "@/components/plan/task-row";
 import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { WeekDay } from "@/shared/plan/week";

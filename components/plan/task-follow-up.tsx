@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useMistakeSummary } from "@/hooks/mistakes/use-mistake-summary";
 import { useStore } from "@/hooks/sync/use-store";
 import { useTranslation } from "@/hooks/ui/use-translation";

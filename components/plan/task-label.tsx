@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { TaskLook } from "@/components/plan/task-look";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 
 interface TaskLabelProps {

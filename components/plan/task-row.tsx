@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { TaskFollowUp } from "@/components/plan/task-follow-up";
 import { TaskLabel } from "@/components/plan/task-label";
@@ -9,6 +8,7 @@ import { CheckMark } from "@/components/ui/check-mark";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useMistakeShare } from "@/hooks/plan/use-mistake-share";
 import { useStore } from "@/hooks/sync/use-store";
 import { useColors } from "@/hooks/ui/use-colors";

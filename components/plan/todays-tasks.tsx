@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { TaskRow } from "@/components/plan/task-row";
 import { Button } from "@/components/ui/button";
 import { loadLater } from "@/components/ui/load-later";
@@ -8,6 +7,7 @@ import { RowGroup } from "@/components/ui/row";
 import { Section } from "@/components/ui/section";
 import { SkeletonList } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Week } from "@/shared/plan/week";

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { budgetOn } from "@/shared/plan/calendar";

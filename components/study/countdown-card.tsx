@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { StreakBadge } from "@/components/study/streak-badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Profile } from "@/shared/study/records";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { FormField } from "@/components/ui/form-field";
+import { View } from "@/components/ui/view";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useTranslation } from "@/hooks/ui/use-translation";

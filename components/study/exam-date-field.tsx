@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { DateField } from "@/components/ui/date-field";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { loadLater } from "@/components/ui/load-later";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import type { Tone } from "@/constants/theme";
 import { useTranslation } from "@/hooks/ui/use-translation";
 

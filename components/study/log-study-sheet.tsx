@@ -1,13 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
 import { LoggedEntries } from "@/components/study/logged-entries";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { Segmented } from "@/components/ui/segmented";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useToday } from "@/hooks/study/use-today";
 import { useStore } from "@/hooks/sync/use-store";
 import { useFormat } from "@/hooks/ui/use-format";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useStudentExit } from "@/hooks/account/use-student-exit";
 import { useBackButton } from "@/hooks/ui/use-back-button";
 import { useTranslation } from "@/hooks/ui/use-translation";

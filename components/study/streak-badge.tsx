@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
-import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { type Streak, streakOf } from "@/shared/study/streak";

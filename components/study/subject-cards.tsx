@@ -8,13 +8,13 @@ import {
   useRef,
   useState,
 } from "react";
-import { View } from "react-native";
 import { NoTopicFound } from "@/components/study/no-topic-found";
 import { SubjectRow } from "@/components/study/subject-row";
 import { TopicRow } from "@/components/study/topic-row";
 import { classNames } from "@/components/ui/class-names";
 import { List } from "@/components/ui/list";
 import type { ListHandle } from "@/components/ui/list-props";
+import { View } from "@/components/ui/view";
 import { completionOf } from "@/shared/study/progress";
 import { searchTopics } from "@/shared/syllabus/search";
 import { findSubject } from "@/shared/syllabus/syllabus";

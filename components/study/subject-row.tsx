@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { subjectLook } from "@/components/study/subject-look";
 import { Icon } from "@/components/ui/icon";
 import { ProgressRing } from "@/components/ui/progress-ring";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Completion } from "@/shared/study/progress";
 import type { Subject } from "@/shared/syllabus/types";

@@ -1,10 +1,10 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
-import { View } from "react-native";
 import {
   SubjectCards,
   type TopicListProps,
 } from "@/components/study/subject-cards";
 import { SearchField } from "@/components/ui/search-field";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** The syllabus under a search field, which shows each letter before the list catches up. */

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import { NoTopicFound } from "@/components/study/no-topic-found";
 import { subjectLook } from "@/components/study/subject-look";
 import { List } from "@/components/ui/list";
@@ -8,6 +7,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Section } from "@/components/ui/section";
 import { Sheet } from "@/components/ui/sheet";
 import { SkeletonList } from "@/components/ui/skeleton";
+import { View } from "@/components/ui/view";
 import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Topic } from "@/shared/syllabus/types";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 import { Section } from "@/components/ui/section";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { ExamFormHandle } from "@/hooks/study/use-exam-form";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useAccount } from "@/hooks/sync/use-account";
 import { useSyncStatus } from "@/hooks/sync/use-sync-status";
 import { useTranslation } from "@/hooks/ui/use-translation";

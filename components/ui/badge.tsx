@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { tintOf, type Tone } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-colors";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
 import { classNames } from "@/components/ui/class-names";
+import { View, type ViewProps } from "@/components/ui/view";
 import { tintOf, type ColorName } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-colors";
 
@@ -17,7 +17,7 @@ export function Card({
         "gap-3 rounded-2xl border border-border bg-surface p-4",
         className,
       )}
-      style={tint ? [tintOf(colors[tint]), style] : style}
+      style={tint ? { ...tintOf(colors[tint]), ...style } : style}
       {...rest}
     />
   );

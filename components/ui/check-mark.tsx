@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Icon } from "@/components/ui/icon";
+import { View } from "@/components/ui/view";
 
 /** The picture of a checkbox. The `Touchable` around it takes `role="checkbox"` and `aria-checked`. */
 export function CheckMark({

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { errorText } from "@/lib/i18n/error-text";
 import { errorCode } from "@/shared/api/error";
@@ -23,10 +23,7 @@ export function EmptyState({
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
       <View className="mb-3 h-24 w-24 items-center justify-center">
-        <View
-          className="absolute h-20 w-20 rounded-3xl bg-primary/15"
-          style={{ transform: [{ rotate: "12deg" }] }}
-        />
+        <View className="absolute h-20 w-20 rounded-3xl bg-primary/15 [transform:rotate(12deg)]" />
         <View className="h-20 w-20 items-center justify-center rounded-3xl border-2 border-primary/40 bg-background">
           <Icon name={icon} size={38} color="primary" />
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 export interface FieldLabels {
   label: string;

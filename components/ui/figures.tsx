@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import type { Tone } from "@/constants/theme";
 
 const TONES: Tone[] = ["primary", "success", "warning"];

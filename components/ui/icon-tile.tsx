@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
+import { View } from "@/components/ui/view";
 import { tintOf, type Tone } from "@/constants/theme";
 import { useColors } from "@/hooks/ui/use-colors";
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 
 export function Logo({ size = 56 }: { size?: number }): ReactElement {
   return (

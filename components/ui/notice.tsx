@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { errorText } from "@/lib/i18n/error-text";
 
 const icons = {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useOnline } from "@/hooks/ui/use-online";
 import { useTranslation } from "@/hooks/ui/use-translation";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import type { ProgressProps } from "@/components/ui/progress-bar";
 import { Circle, Svg } from "@/components/ui/svg";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useFormat } from "@/hooks/ui/use-format";
 

@@ -1,10 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import type { Tone } from "@/constants/theme";
 
 export interface RowProps extends Pick<

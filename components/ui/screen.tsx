@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classNames } from "@/components/ui/class-names";
 import { FormScroll } from "@/components/ui/form-scroll";
 import { OfflineBanner } from "@/components/ui/offline-banner";
+import { View } from "@/components/ui/view";
 
 interface ScreenProps {
   /** A `TopBar` or a `TabHeader`. */

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { TextInput, View } from "react-native";
+import { TextInput } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { FIELD_TEXT } from "@/components/ui/field-frame";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { View } from "@/components/ui/view";
 import { useColors } from "@/hooks/ui/use-colors";
 import { useTranslation } from "@/hooks/ui/use-translation";
 

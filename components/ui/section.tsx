@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useFormat } from "@/hooks/ui/use-format";
 
 interface SectionProps {

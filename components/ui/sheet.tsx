@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, View } from "react-native";
+import { KeyboardAvoidingView, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { classNames } from "@/components/ui/class-names";
 import { FormScroll } from "@/components/ui/form-scroll";
@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Overlay } from "@/components/ui/overlay";
 import { Text } from "@/components/ui/text";
 import { ToastHost } from "@/components/ui/toast-host";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 
 export interface SheetProps {

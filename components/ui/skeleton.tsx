@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { classNames } from "@/components/ui/class-names";
+import { View } from "@/components/ui/view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 
 /** A bar that stands where content will be. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { classNames } from "@/components/ui/class-names";
 import { Row, type RowProps } from "@/components/ui/row";
+import { View } from "@/components/ui/view";
 
 interface SwitchRowProps extends Omit<RowProps, "trailing" | "onPress"> {
   value: boolean;

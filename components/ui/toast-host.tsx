@@ -1,9 +1,10 @@
 import { useEffect, useId, type ReactElement } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create, useStore } from "zustand";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { View } from "@/components/ui/view";
 import { shadows } from "@/constants/theme";
 import { useKeyboardHeight } from "@/hooks/ui/use-keyboard-height";
 import { hideToast, toastStore } from "@/lib/feedback/toast";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { View } from "@/components/ui/view";
 import { useMistake } from "@/hooks/mistakes/use-mistakes";
 import type { Round } from "@/hooks/mistakes/use-round";
 import { useFormat } from "@/hooks/ui/use-format";

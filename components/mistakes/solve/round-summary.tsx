@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { MistakeCard } from "@/components/mistakes/mistake-card";
 import { Figures } from "@/components/ui/figures";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useToday } from "@/hooks/study/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { View } from "@/components/ui/view";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import type { Round } from "@/hooks/mistakes/use-round";
 import { useTranslation } from "@/hooks/ui/use-translation";

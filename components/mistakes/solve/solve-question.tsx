@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { DoubleTapGuard } from "@/components/mistakes/double-tap-guard";
 import { QuestionView } from "@/components/mistakes/question-view";
 import { AnswerPanel } from "@/components/mistakes/solve/answer-panel";
@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/button";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
+import { View } from "@/components/ui/view";
 import type { Round } from "@/hooks/mistakes/use-round";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
