@@ -167,7 +167,7 @@ test("a pin added offline shows the page around it, then takes its box and keeps
 test("without a heading of the exam, one choice sets the batch's topic and is offered next time", async ({
   page,
 }) => {
-  const student = await openAsNewStudent(page, { examType: "LGS" });
+  await openAsNewStudent(page, { examType: "LGS" });
   await goOffline(page);
   await photographPage(page);
   await drag(page, [await pointIn(paperOf(page), 0.25, 0.15)]);

@@ -45,7 +45,7 @@ test("the camera opens the page in Mark wrong mode, and Next page opens the came
 test("pins made offline take their boxes after the page was left", async ({
   page,
 }) => {
-  const student = await openAsNewStudent(page);
+  await openAsNewStudent(page);
   await goOffline(page);
   await photographPage(page);
   await drag(page, [await pointIn(paperOf(page), 0.25, 0.4)]);

@@ -7,7 +7,6 @@ import { readMistakes } from "@/lib/mistakes/groups";
 import { ledgerOf } from "@/lib/mistakes/ledger";
 import type { Box } from "@/shared/geometry/box";
 import { joinMistakes } from "@/shared/mistakes/mistake";
-import { isCut } from "@/shared/mistakes/picture";
 import { addSummaries } from "@/shared/mistakes/summary";
 import { newPage, readingId } from "@/shared/notebook/records";
 import { MESH_CELLS, type PageReading } from "@/shared/pages/reading";
