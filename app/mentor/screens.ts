@@ -8,6 +8,7 @@ import type { ChatParams } from "@/hooks/mentor/use-chat";
 export type MentorTabs = { Mentor: undefined };
 export const mentorTabs: ScreenTable<MentorTabs> = {
   Mentor: {
+    title: "mentor:title",
     link: "mentor",
     component: lazyScreen(async () => (await later()).MentorScreen),
   },
@@ -24,6 +25,7 @@ function fromJson(text: string): unknown {
 export type MentorParams = { Conversation: ChatParams | undefined };
 export const mentorScreens: ScreenTable<MentorParams> = {
   Conversation: {
+    title: "mentor:title",
     link: {
       path: "chat/:threadId?",
       parse: { about: fromJson, attach: fromJson },

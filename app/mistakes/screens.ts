@@ -10,6 +10,7 @@ export type MistakeTabs = {
 };
 export const mistakeTabs: ScreenTable<MistakeTabs> = {
   Notebook: {
+    title: "mistakes:tab.title",
     link: "notebook",
     component: lazyScreen(async () => (await later()).NotebookScreen),
   },
@@ -23,19 +24,23 @@ export type MistakeParams = {
 };
 export const mistakeScreens: ScreenTable<MistakeParams> = {
   Mistakes: {
+    title: "mistakes:title",
     link: "mistakes",
     component: lazyScreen(async () => (await later()).MistakesScreen),
   },
   Mistake: {
+    title: "mistakes:question",
     link: "mistakes/:mistakeId",
     component: lazyScreen(async () => (await later()).MistakeScreen),
   },
   MistakePicture: {
+    title: "mistakes:question",
     link: "mistakes/:mistakeId/picture",
     component: lazyScreen(async () => (await later()).PictureScreen),
     options: { gestureEnabled: false },
   },
   SolveAgain: {
+    title: "mistakes:solve.title",
     link: "solve",
     component: lazyScreen(async () => (await later()).SolveScreen),
     options: { gestureEnabled: false },

@@ -15,12 +15,14 @@ import {
 } from "@/app/navigation/screen-table";
 import { SchemeContext, useColors } from "@/hooks/ui/use-colors";
 import { useReducedMotion } from "@/hooks/ui/use-reduced-motion";
+import { useTranslation } from "@/hooks/ui/use-translation";
 import { APP_LINK } from "@/lib/session/reset-link";
 
 const Stack = createNativeStackNavigator();
 
 /** The screens that one kind of visitor can reach. The first is where they start, and where Back ends. */
 export function Flow({ screens }: { screens: AnyScreens }): ReactElement {
+  const { t } = useTranslation();
   const base = use(SchemeContext) === "dark" ? DarkTheme : DefaultTheme;
   const { background } = useColors();
   const still = useReducedMotion();
@@ -44,7 +46,10 @@ export function Flow({ screens }: { screens: AnyScreens }): ReactElement {
     <NavigationContainer
       theme={theme}
       linking={linking}
-      documentTitle={{ enabled: false }}
+      documentTitle={{
+        formatter: (options) =>
+          options?.title ? `${t(options.title)} · Sorudaş` : "Sorudaş",
+      }}
     >
       <Stack.Navigator
         screenLayout={screenLayout}

@@ -1,4 +1,5 @@
 import type { PathConfig, RouteProp } from "@react-navigation/native";
+import type { FlatNamespace, ParseKeys } from "i18next";
 import type { ComponentType, ReactElement } from "react";
 import { loadLater } from "@/components/ui/load-later";
 import { LoadingScreen, ScreenBoundary } from "@/components/ui/screen-boundary";
@@ -17,9 +18,13 @@ interface ScreenOptions {
   gestureEnabled?: boolean;
 }
 
+type TitleKey = ParseKeys<["common", ...FlatNamespace[]]>;
+
 /** A flow's screens, each with its address under `/app/`. */
 export type ScreenTable<Params extends ParamList> = {
   [Name in keyof Params]: {
+    /** For the browser's tab. It is fixed text, because it stays in a shared computer's history. */
+    title: TitleKey;
     link: string | PathConfig<ParamList>;
     component: ComponentType<ScreenProps<Params, Name>>;
     options?: ScreenOptions;
@@ -38,7 +43,12 @@ export function lazyScreen<Props extends object>(
 
 export type AnyScreens = Record<
   string,
-  { link: unknown; component: unknown; options?: ScreenOptions }
+  {
+    title?: TitleKey;
+    link: unknown;
+    component: unknown;
+    options?: ScreenOptions;
+  }
 >;
 
 export function linksOf(screens: AnyScreens): Record<string, unknown> {
@@ -50,11 +60,13 @@ export function linksOf(screens: AnyScreens): Record<string, unknown> {
 export function screensOf(
   screens: AnyScreens,
 ): { name: string; component: ComponentType; options?: object }[] {
-  return Object.entries(screens).map(([name, { component, options }]) => ({
-    name,
-    component: component as ComponentType,
-    options,
-  }));
+  return Object.entries(screens).map(
+    ([name, { title, component, options }]) => ({
+      name,
+      component: component as ComponentType,
+      options: { title, ...options },
+    }),
+  );
 }
 
 export function screenLayout({

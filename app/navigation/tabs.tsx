@@ -13,6 +13,7 @@ import { TabScene } from "@/app/navigation/tab-scene";
 import { studyTabs } from "@/app/study/screens";
 import { useHasLaunched } from "@/components/ui/load-later";
 
+const inBrowser = Platform.OS === "web";
 const Tab = createBottomTabNavigator();
 const tabs = { ...studyTabs, ...mentorTabs, ...mistakeTabs };
 
@@ -22,10 +23,10 @@ function tabLayout(screen: { children: ReactElement }): ReactElement {
 
 function Tabs(): ReactElement {
   // A browser lays out the other tabs once it has time, so that the first tap on one is as quick as the rest.
-  const lazy = useHasLaunched((launched) => !launched || Platform.OS !== "web");
+  const lazy = useHasLaunched((launched) => !(launched && inBrowser));
   return (
     <Tab.Navigator
-      backBehavior="history"
+      backBehavior={inBrowser ? "fullHistory" : "history"}
       screenLayout={tabLayout}
       screenOptions={{ headerShown: false, lazy }}
       tabBar={(props) => <TabBar {...props} />}

@@ -11,6 +11,7 @@ export type NotebookParams = {
 
 export const notebookScreens: ScreenTable<NotebookParams> = {
   Page: {
+    title: "notebook:page.title",
     link: "pages/:pageId",
     options: { gestureEnabled: false },
     component: lazyScreen(async () => (await later()).PageScreen),

@@ -7,8 +7,9 @@ import { HomeScreen } from "@/app/study/home-screen";
 
 export type StudyTabs = { Home: undefined; Topics: undefined };
 export const studyTabs: ScreenTable<StudyTabs> = {
-  Home: { link: "home", component: HomeScreen },
+  Home: { title: "study:home.title", link: "home", component: HomeScreen },
   Topics: {
+    title: "study:topics.title",
     link: "topics",
     component: lazyScreen(async () => (await later()).TopicsScreen),
   },
@@ -17,6 +18,7 @@ export const studyTabs: ScreenTable<StudyTabs> = {
 export type OnboardingParams = { Onboarding: undefined };
 export const onboardingScreens: ScreenTable<OnboardingParams> = {
   Onboarding: {
+    title: "study:settings.title",
     link: "onboarding",
     component: lazyScreen(async () => (await later()).OnboardingScreen),
   },
@@ -29,10 +31,12 @@ export type StudyParams = {
 };
 export const studyScreens: ScreenTable<StudyParams> = {
   Plan: {
+    title: "study:plan.title",
     link: "plan",
     component: lazyScreen(async () => (await later()).PlanScreen),
   },
   ExamSettings: {
+    title: "study:settings.title",
     link: "exam",
     component: lazyScreen(async () => (await later()).ExamSettingsScreen),
   },

@@ -48,12 +48,24 @@ export const CountRow = memo(function CountRow({
           maxLength={5}
           placeholder={count === "blank" ? filledBlank?.toString() : undefined}
           value={typed[count] ?? ""}
-          onSubmitEditing={() => chain.focusAfter(`${id}/${count}`)}
+          onSubmitEditing={() => {
+            if (!chain.hasJustMoved()) chain.focusAfter(`${id}/${count}`);
+          }}
+          onKeyPress={(event) => {
+            if (
+              event.nativeEvent.key === "Tab" &&
+              !("shiftKey" in event && event.shiftKey) &&
+              chain.hasJustMoved()
+            )
+              event.preventDefault();
+          }}
           onChangeText={(text) => {
             onChange(id, { ...typed, [count]: text });
             const deleting = typed[count]?.startsWith(text);
-            if (!deleting && isCompleteCount(text, limit))
-              chain.focusAfter(`${id}/${count}`);
+            chain.typedIn(
+              `${id}/${count}`,
+              !deleting && isCompleteCount(text, limit),
+            );
           }}
         />
       ))}

@@ -75,7 +75,6 @@ export function MockForm(start: MockFormStart): ReactElement {
       )}
       <DateField
         label={t("date")}
-
         error={problem === "date" ? t("problems.dateField") : undefined}
         value={draft.date}
         max={today}

@@ -5,10 +5,12 @@ import { preloadWeek } from "@/lib/plan/preload-week";
 import { restorePreferences } from "@/lib/preferences/preferences";
 import { readLaunchLink } from "@/lib/session/reset-link";
 import { restoreSession, sessionStore } from "@/lib/session/session";
+import { keepLinkForSignIn } from "@/lib/session/wanted-link";
 import { openAccount } from "@/lib/sync/open-account";
 import { localDay } from "@/shared/time/day";
 
 void preventAutoHideAsync();
+keepLinkForSignIn();
 
 const launch = Promise.allSettled([
   restoreSession().then(readHome),

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { api } from "@/lib/api/client";
 import { mentorRoutes } from "@/shared/mentor/routes";
@@ -8,6 +9,7 @@ const ASK_AGAIN_MS = 3000;
 export function useMentorState(): MentorState | undefined {
   return useQuery({
     queryKey: ["mentor", "state"],
+    subscribed: useIsFocused(),
     queryFn: () => api.call(mentorRoutes.state),
     refetchInterval: ({ state }) =>
       state.data?.status !== "ready" && ASK_AGAIN_MS,

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useChats } from "@/hooks/mentor/use-chats";
 import { api } from "@/lib/api/client";
@@ -21,6 +22,7 @@ export function useThreads(): Threads {
   });
   const { data, error, refetch } = useQuery({
     queryKey,
+    subscribed: useIsFocused(),
     queryFn: async () => {
       const threads = await api.call(mentorRoutes.threads);
       await chats.keepOnly(threads);

@@ -82,6 +82,16 @@ test("the cursor moves on by itself, and an unsaved mock is there after leaving"
   );
 });
 
+for (const key of ["Enter", "Tab"]) {
+  test(`${key} after a full count skips no field`, async ({ page }) => {
+    await openAsNewStudent(page, {}, "/app/mocks/new");
+    await field(page, "Türkçe: Correct").click();
+    for (const pressed of ["3", "0", key, "8"])
+      await page.keyboard.press(pressed);
+    await expect(field(page, "Türkçe: Wrong")).toHaveValue("8");
+  });
+}
+
 test("Analysis compares, retries its advice, and follows an edit and a delete", async ({
   page,
   model,
