@@ -64,6 +64,8 @@ export class UploadQueue {
   private async upload(id: string): Promise<void> {
     const { replica, storage, folder, transport } = this.parts;
     const [mark] = await replica.whenOpen(() => storage.get([UPLOADS + id]));
+    if (mark && mark !== WAITING)
+      throw new AppError(400, mark, "The server refused this file.");
     const source = mark && (await folder.read(id));
     try {
       if (source) await transport.upload(id, source);

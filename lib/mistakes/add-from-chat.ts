@@ -8,10 +8,10 @@ import { WHOLE } from "@/shared/mistakes/picture";
 import {
   EMPTY_CROP,
   MAX_RICH_TEXT_LENGTH,
-  MAX_TITLE_LENGTH,
   type MistakeCrop,
   type Picture,
 } from "@/shared/mistakes/records";
+import { MAX_TITLE_LENGTH } from "@/shared/notebook/records";
 import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 
 export interface ChatQuestion {

@@ -53,6 +53,10 @@ export function passwordResetFeature(context: Context): Feature {
     start() {
       if (!sendMail)
         log.warn("SMTP_URL is not set, so nobody can reset a password");
+      else if (!context.settings.PUBLIC_URL)
+        log.warn(
+          "PUBLIC_URL is not set, so reset links work on this machine alone",
+        );
     },
     async close() {
       await Promise.all(sending);

@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { join } from "node:path";
 import type { Logger } from "pino";
 import type { Database, OpenDatabase } from "@/server/database/database";
 import { createLog } from "@/server/log";
@@ -23,7 +24,10 @@ export async function withExistingDatabase<Result>(
   settings: Settings,
   work: (db: Database) => Promise<Result>,
 ): Promise<Result> {
-  if (!settings.DATABASE_URL && !existsSync(settings.DATA_DIR)) {
+  if (
+    !settings.DATABASE_URL &&
+    !existsSync(join(settings.DATA_DIR, "database"))
+  ) {
     throw new SetupError(
       `There is no database in ${settings.DATA_DIR}. Use the server's DATA_DIR or DATABASE_URL.`,
     );

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import type { Response } from "express";
 import { z } from "zod";
+import { DISK_RESERVE_BYTES, freeBytes } from "@/server/disk";
 import type { Context, Feature } from "@/server/feature";
-import { withUpload } from "@/server/files/receive";
+import { removeAbandonedUploads, withUpload } from "@/server/files/receive";
 import {
   findFile,
   readFileContent,
@@ -13,6 +14,7 @@ import { sweepFiles } from "@/server/files/sweep";
 import { fileWorkers } from "@/server/files/workers";
 import { implement } from "@/server/http/implement";
 import { parseInput } from "@/server/http/router";
+import { fileError } from "@/shared/files/errors";
 import {
   fileIdSchema,
   fileRoutes,
@@ -28,6 +30,14 @@ const uploadRate = { max: 2000, minutes: 60 };
 /** Three times a whole year of that. */
 const downloadRate = { max: 45_000, minutes: 60 };
 
+/** Devices keep a file that is put off, and send it again. Records still sync meanwhile. */
+async function requireDiskRoom({ settings, log }: Context): Promise<void> {
+  if (settings.DATABASE_URL) return;
+  if ((await freeBytes(settings.DATA_DIR)) >= DISK_RESERVE_BYTES) return;
+  log.error("DATA_DIR's disk is nearly full, so uploads are put off");
+  throw fileError("files_busy");
+}
+
 async function storeUpload(
   context: Context,
   userId: string,
@@ -36,6 +46,7 @@ async function storeUpload(
 ): Promise<StoredFile> {
   const earlier = await findFile(context.db, userId, id);
   if (earlier) return earlier;
+  await requireDiskRoom(context);
   const file = await fileWorkers(context).run(
     userId,
     "prepareUpload",
@@ -82,7 +93,10 @@ export function filesFeature(context: Context): Feature {
         { localRate: downloadRate },
       ),
     ],
-    sweep: (now) => sweepFiles(context.db, now),
+    async sweep(now) {
+      await removeAbandonedUploads();
+      await sweepFiles(context.db, now);
+    },
     close: () => fileWorkers(context).stop(),
   };
 }

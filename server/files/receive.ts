@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readdir, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
@@ -7,6 +7,9 @@ import multer from "multer";
 import { AppError } from "@/shared/api/error";
 import { fileError } from "@/shared/files/errors";
 import { fileLimits } from "@/shared/files/routes";
+
+const FOLDER_PREFIX = "sorudas-upload-";
+const ABANDONED_AFTER_MS = 3_600_000;
 
 async function readForm(
   req: Request,
@@ -51,7 +54,7 @@ export async function withUpload<Result>(
   res: Response,
   take: (path: string, fields: unknown) => Promise<Result>,
 ): Promise<Result> {
-  const folder = await mkdtemp(join(tmpdir(), "sorudas-upload-"));
+  const folder = await mkdtemp(join(tmpdir(), FOLDER_PREFIX));
   try {
     await readForm(req, res, folder);
     if (!req.file) throw fileError("file_missing");
@@ -59,4 +62,19 @@ export async function withUpload<Result>(
   } finally {
     await rm(folder, { recursive: true, force: true });
   }
+}
+
+/** A crash leaves photos behind as they were sent, with their location. */
+export async function removeAbandonedUploads(): Promise<void> {
+  const names = await readdir(tmpdir());
+  // A folder may be gone already, or belong to another user's server.
+  await Promise.allSettled(
+    names
+      .filter((name) => name.startsWith(FOLDER_PREFIX))
+      .map(async (name) => {
+        const folder = join(tmpdir(), name);
+        if (Date.now() - (await stat(folder)).mtimeMs > ABANDONED_AFTER_MS)
+          await rm(folder, { recursive: true });
+      }),
+  );
 }

@@ -75,8 +75,12 @@ export function mentorFeature(context: Context): Feature {
       ),
       implement(
         routes.answerAgain,
-        async ({ user, params, res }) =>
-          answer(await reopenQuestion(db, user.id, params.id), res),
+        async ({ user, params, res }) => {
+          await mentor.requireReplaceable(
+            await readTurn(db, user.id, params.id),
+          );
+          await answer(await reopenQuestion(db, user.id, params.id), res);
+        },
         streamLimits,
       ),
       implement(routes.stop, async ({ user, params }) =>

@@ -7,6 +7,7 @@ import { publishAccess, runOnData } from "@/server/local-access";
 import { listReports } from "@/server/mentor/chat/reports";
 import type { Settings } from "@/server/settings";
 import { AppError } from "@/shared/api/error";
+import { pathOf } from "@/shared/api/path";
 import { type FiledReport, mentorRoutes } from "@/shared/mentor/routes";
 
 const route = mentorRoutes.reports;
@@ -35,7 +36,7 @@ export function readReports(
   return runOnData(settings, "reports", {
     direct: (db) => listReports(db, limit),
     async throughServer({ url, secret }) {
-      const response = await fetch(`${url}${route.path}?limit=${limit}`, {
+      const response = await fetch(url + pathOf(route, { query: { limit } }), {
         headers: { authorization: `Bearer ${secret}` },
       });
       return route.reply.parse(await response.json());

@@ -1,4 +1,8 @@
-import { compareMock, type SectionResult } from "@/shared/mocks/comparison";
+import {
+  compareMock,
+  historyOf,
+  type SectionResult,
+} from "@/shared/mocks/comparison";
 import { subjectRatios, weakSubjects } from "@/shared/mocks/weakness";
 import { findPaper, trackOf } from "@/shared/syllabus/syllabus";
 import type { Stored } from "@/shared/sync/kinds";
@@ -34,12 +38,9 @@ export function findingsOn(
   finished: ReadonlySet<string>,
 ): string {
   const { change, sections } = compareMock(mock, all);
-  const earlier = all.filter(
-    ({ paper, date }) => paper === mock.paper && date <= mock.date,
-  );
   const weak = weakSubjects(
     trackOf({ examType: mock.examType, track }),
-    subjectRatios(mock.examType, earlier),
+    subjectRatios(mock.examType, historyOf(mock, all)),
     finished,
   );
   return [

@@ -1,5 +1,6 @@
 import type { Context, Feature } from "@/server/feature";
 import { implement } from "@/server/http/implement";
+import { mentorModel } from "@/server/mentor/model/model";
 import { createAdviser } from "@/server/mocks/adviser";
 import { analysisOf } from "@/server/mocks/analyses";
 import { readRecord } from "@/server/sync/read";
@@ -27,6 +28,13 @@ export function mocksFeature(context: Context): Feature {
         mockRoutes.analyse,
         async ({ user, params, query }) => {
           const mock = await findMock(user.id, params.mockId);
+          const saved = await analysisOf(db, user.id, mock);
+          // Older advice is better than none while the model is away.
+          if (
+            saved.analysisText &&
+            mentorModel(context).state().status !== "ready"
+          )
+            return saved;
           await adviser.start(user.id, mock, query.language);
           return analysisOf(db, user.id, mock);
         },

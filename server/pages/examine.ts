@@ -15,6 +15,7 @@ import {
 import type { Warped } from "@/server/pages/straighten/warp";
 import { readerOf } from "@/server/pages/text/reader";
 import type { Box, Point } from "@/shared/geometry/box";
+import { cornersOf } from "@/shared/notebook/geometry";
 import type { PageFindings, PrintedWord } from "@/shared/pages/findings";
 import type { PageRegion } from "@/shared/pages/reading";
 import { boxWithinPage } from "@/shared/pages/straighten-box";
@@ -37,11 +38,7 @@ function boxOn({ width, height }: Picture, points: Point[]): Box {
 }
 
 function regionOf(parts: Box[], photo: Picture, view?: Warped): PageRegion {
-  const corners = parts.flatMap((part) =>
-    [part.x, right(part)].flatMap((x) =>
-      [part.y, bottom(part)].map((y) => ({ x, y })),
-    ),
-  );
+  const corners = parts.flatMap(cornersOf);
   return {
     box: boxOn(photo, view ? corners.map(view.toPhoto) : corners),
     straightBox: boxOn(view?.picture ?? photo, corners),

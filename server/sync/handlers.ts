@@ -8,11 +8,9 @@ import {
 import { studyHandlers } from "@/server/sync/documents/study";
 import { pullRecords } from "@/server/sync/pull";
 import { pushRecords } from "@/server/sync/push";
+import { syncRate } from "@/server/sync/rate";
 import { syncLimits } from "@/shared/sync/envelope";
 import { syncRoutes } from "@/shared/sync/routes";
-
-/** A heavy year goes up, or comes down, in a few hundred calls. */
-const localRate = { max: 5000, minutes: 10 };
 
 export function syncFeature({ db }: Context): Feature {
   return {
@@ -21,12 +19,12 @@ export function syncFeature({ db }: Context): Feature {
         syncRoutes.push,
         ({ user, body }) =>
           pushRecords(db, user.id, Date.now(), () => body.records),
-        { bodyBytes: syncLimits.pushBytes, localRate },
+        { bodyBytes: syncLimits.pushBytes, localRate: syncRate },
       ),
       implement(
         syncRoutes.pull,
         ({ user, query }) => pullRecords(db, user.id, query, Date.now()),
-        { localRate },
+        { localRate: syncRate },
       ),
       ...studyHandlers(db),
       ...mockExamHandlers(db),

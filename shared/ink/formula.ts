@@ -1,5 +1,5 @@
 import { type Box, joinBoxes, padBox, type Point } from "@/shared/geometry/box";
-import { boxAround, gapBetween } from "@/shared/notebook/geometry";
+import { boxAround, boxesMeet } from "@/shared/notebook/geometry";
 
 /** Each is compared with every stroke. A formula further on is left to the model. */
 const BARS_CHECKED = 50;
@@ -8,18 +8,13 @@ function isFlat({ w, h }: Box): boolean {
   return h < 0.3 * w;
 }
 
-function touches(a: Box, b: Box): boolean {
-  const { x, y } = gapBetween(a, b);
-  return x <= 0 && y <= 0;
-}
-
 /** An equals sign or a fraction bar: a flat stroke that touches nothing, as no letter's bar does. */
 export function looksLikeFormula(ink: Point[][]): boolean {
   const boxes = ink.map(boxAround);
   const bars = boxes.filter(isFlat).slice(0, BARS_CHECKED);
   return bars.some((bar) => {
     const within = (area: Box): Box[] =>
-      boxes.filter((box) => box !== bar && touches(box, area));
+      boxes.filter((box) => box !== bar && boxesMeet(box, area));
     const beside = { ...bar, x: bar.x - 0.15 * bar.w, w: 1.3 * bar.w };
     if (within(padBox(beside, 0.04 * bar.w)).length > 0) return false;
 

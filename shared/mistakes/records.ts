@@ -1,10 +1,10 @@
 import { boxSchema } from "@/shared/geometry/box";
+import { MAX_TITLE_LENGTH } from "@/shared/notebook/records";
 import { daySchema } from "@/shared/time/day-schema";
 import { z } from "@/shared/zod";
 
 export const MAX_NOTE_LENGTH = 4_000;
 export const MAX_RICH_TEXT_LENGTH = 40_000;
-export const MAX_TITLE_LENGTH = 200;
 export const MAX_COVERS = 50;
 
 const id = z.string().min(1).max(200);

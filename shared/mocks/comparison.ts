@@ -54,17 +54,25 @@ function partsCovered({ sections }: MockExam): string {
     .join();
 }
 
+/** A mock and the earlier ones of its paper, newest first. */
+export function historyOf(
+  mock: SavedMock,
+  all: readonly SavedMock[],
+): SavedMock[] {
+  const ordered = newestFirst([
+    mock,
+    ...all.filter(({ id, paper }) => paper === mock.paper && id !== mock.id),
+  ]);
+  return ordered.slice(ordered.indexOf(mock));
+}
+
 /** Sets a mock beside the earlier ones of the same paper. */
 export function compareMock(
   mock: SavedMock,
   all: readonly SavedMock[],
 ): Comparison {
   const { examType } = mock;
-  const ordered = newestFirst([
-    mock,
-    ...all.filter(({ id, paper }) => paper === mock.paper && id !== mock.id),
-  ]);
-  const history = ordered.slice(ordered.indexOf(mock));
+  const history = historyOf(mock, all);
   const previous = history[1];
 
   const sections = mock.sections.map((entry): SectionResult => {

@@ -3,6 +3,8 @@ import type { MockExam, MockSection } from "@/shared/mocks/records";
 import { entriesIn, overfilled } from "@/shared/mocks/validate";
 import { findPaper } from "@/shared/syllabus/syllabus";
 import type { Part, Section } from "@/shared/syllabus/types";
+import type { Day } from "@/shared/time/day";
+import { daySchema } from "@/shared/time/day-schema";
 
 export const COUNT_NAMES = ["correct", "wrong", "blank"] as const;
 export type TypedCounts = Partial<Record<keyof AnswerCounts, string>>;
@@ -66,6 +68,22 @@ export function readSection(
     entry.blank += Math.max(0, Math.min(room, fillTo - questionsIn(entry)));
   }
   return { entries };
+}
+
+export type DraftProblem = "date" | "counts" | "empty";
+
+/** Why the mock cannot be saved yet. */
+export function problemOf(
+  { date }: MockDraft,
+  readings: SectionReading[],
+  today: Day,
+): DraftProblem | undefined {
+  if (!daySchema.safeParse(date).success || date > today || date < "2000")
+    return "date";
+  if (readings.some(({ problem }) => problem)) return "counts";
+  return readings.some(({ entries }) => entries.length > 0)
+    ? undefined
+    : "empty";
 }
 
 /** No further digit could give a possible count, so the cursor can move on. */

@@ -1,4 +1,4 @@
-import { netScore, questionsIn } from "@/shared/mocks/net";
+import { addCounts, netScore, questionsIn } from "@/shared/mocks/net";
 import type { MockExam, MockSection } from "@/shared/mocks/records";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import { examOf, findPart, findSection } from "@/shared/syllabus/syllabus";
@@ -29,10 +29,7 @@ export function netRatio(
   examType: ExamType,
   entries: readonly MockSection[],
 ): number {
-  const net = entries.reduce(
-    (sum, entry) => sum + netScore(examType, entry),
-    0,
-  );
+  const net = netScore(examType, addCounts(entries));
   return net / entries.reduce((sum, entry) => sum + questionsOf(entry), 0);
 }
 

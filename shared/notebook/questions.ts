@@ -19,6 +19,7 @@ import {
   type QuestionMark,
 } from "@/shared/notebook/records";
 import type { PageReading } from "@/shared/pages/reading";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 
 /** A tap this near a box is meant for it. */
 const TAP_REACH = 25;
@@ -201,7 +202,7 @@ function topToBottom(a: PageQuestion, b: PageQuestion): number {
 const BLOCK_KEY = "block.";
 
 export function isBlock({ id }: PageQuestion): boolean {
-  return id.includes(`~${BLOCK_KEY}`);
+  return id.includes(GROUP_SEPARATOR + BLOCK_KEY);
 }
 
 /** The questions of a page of ink and typed text: the student's own boxes, and each block outside them. */

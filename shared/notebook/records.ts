@@ -1,5 +1,6 @@
 import { boxSchema } from "@/shared/geometry/box";
 import { pageReadingSchema } from "@/shared/pages/reading";
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 import { z } from "@/shared/zod";
 
 /** Everything on a page is placed in page units: from its top-left corner, on a page this wide. */
@@ -118,11 +119,11 @@ export const notebookKinds = {
 };
 
 export function idOnPage(pageId: string, key: string): string {
-  return `${pageId}~${key}`;
+  return `${pageId}${GROUP_SEPARATOR}${key}`;
 }
 
 export function keyOnPage(recordId: string): string {
-  return recordId.slice(recordId.indexOf("~") + 1);
+  return recordId.slice(recordId.indexOf(GROUP_SEPARATOR) + 1);
 }
 
 export function readingId(pageId: string): string {

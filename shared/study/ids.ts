@@ -1,3 +1,4 @@
+import { GROUP_SEPARATOR } from "@/shared/sync/groups";
 import { type Day, weekStartOf } from "@/shared/time/day";
 
 /** A student has one profile, under this id. */
@@ -5,5 +6,5 @@ export const PROFILE_ID = "profile";
 
 /** An id in the group of the day's week. */
 export function idInWeek(day: Day, key: string): string {
-  return `${weekStartOf(day)}~${key}`;
+  return `${weekStartOf(day)}${GROUP_SEPARATOR}${key}`;
 }

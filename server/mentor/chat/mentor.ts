@@ -6,7 +6,7 @@ import {
   replacePlaceholderTitle,
 } from "@/server/mentor/chat/threads";
 import { titleOfAnswer } from "@/server/mentor/chat/titles";
-import { readTurns } from "@/server/mentor/chat/turns";
+import { readTurns, type Turn } from "@/server/mentor/chat/turns";
 import { MentorError } from "@/server/mentor/failure";
 import type { TunedEndpoint } from "@/server/mentor/model/generate";
 import { mentorModel, type Model } from "@/server/mentor/model/model";
@@ -63,6 +63,22 @@ export class Mentor {
     );
     const title = position === 1 && fileId && titleOfAnswer(run.text);
     if (title) await replacePlaceholderTitle(this.db, userId, threadId, title);
+  }
+
+  /** A finished answer is not given up for one that cannot be written. */
+  async requireReplaceable({
+    userId,
+    threadId,
+    position,
+    outcome,
+  }: Turn): Promise<void> {
+    if (outcome !== "done") return;
+    if (this.model.state().status !== "ready")
+      throw new MentorError("mentor_unavailable");
+    if (position > 1) return;
+    const { about } = await readThread(this.db, userId, threadId);
+    if (!(await readSubject(this.db, userId, about)))
+      throw new MentorError("attachment_missing");
   }
 
   private async gather(

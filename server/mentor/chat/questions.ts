@@ -127,7 +127,10 @@ export async function addQuestion(
       .update(chatThreads)
       .set({
         turnCount: turnCount + 1,
-        preview: intent ? preview : clip(oneLine(text), PREVIEW_LENGTH),
+        preview:
+          intent || concernIn(text) === "danger"
+            ? preview
+            : clip(oneLine(text), PREVIEW_LENGTH),
         updatedAt: sql`now()`,
       })
       .where(isThread(userId, threadId));

@@ -1,3 +1,4 @@
+import { concernIn } from "@/server/mentor/safety/concern";
 import { clip, oneLine } from "@/server/mentor/text";
 import type { FileType } from "@/shared/files/routes";
 import { coveredBy, topicNameOf } from "@/shared/mentor/about";
@@ -12,6 +13,9 @@ const attachmentTitles: Record<Language, Record<FileType, string>> = {
   tr: { image: "Fotoğraftaki soru", pdf: "PDF'teki sorular" },
   en: { image: "Question in a photo", pdf: "Questions in a PDF" },
 };
+
+/** What a student in danger wrote is kept off the list, where anyone who holds the phone would see it. */
+const discreetTitles: Record<Language, string> = { tr: "Sohbet", en: "Chat" };
 
 /** Titles that give way to one taken from the first answer. */
 export const placeholderTitles = Object.values(attachmentTitles).flatMap(
@@ -28,6 +32,7 @@ export function titleOfQuestion(question: {
   const { text, language, fileType, about } = question;
   const topic = topicNameOf(about);
   if (topic) return clip(topic, TITLE_LENGTH);
+  if (concernIn(text) === "danger") return discreetTitles[language];
   if (fileType && text.length < SHORTEST_CAPTION) {
     return attachmentTitles[language][fileType];
   }

@@ -1,14 +1,12 @@
 import { createHash } from "node:crypto";
 import { createReadStream, createWriteStream, existsSync } from "node:fs";
-import { mkdir, rename, rm, stat, statfs } from "node:fs/promises";
+import { mkdir, rename, rm, stat } from "node:fs/promises";
 import { basename, dirname, join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import type { ReadableStream } from "node:stream/web";
+import { DISK_RESERVE_BYTES, freeBytes } from "@/server/disk";
 import { lockFile } from "@/server/file-lock";
 import type { Pin } from "@/server/mentor/engine/pins";
-
-/** The database shares this disk, and must not find it full. */
-const DISK_RESERVE_BYTES = 500e6;
 
 export class WrongChecksum extends Error {}
 
@@ -24,9 +22,8 @@ async function sha256Of(path: string, signal: AbortSignal): Promise<string> {
 }
 
 async function requireRoom(folder: string, bytes: number): Promise<void> {
-  const { bavail, bsize } = await statfs(folder);
   const needed = bytes + Math.min(bytes, DISK_RESERVE_BYTES);
-  if (bavail * bsize < needed) {
+  if ((await freeBytes(folder)) < needed) {
     throw new Error(`DATA_DIR needs ${(needed / 1e9).toFixed(1)} GB free`);
   }
 }

@@ -8,7 +8,7 @@ import {
   type Work,
 } from "@/shared/plan/task";
 import type { Profile, TaskKind } from "@/shared/study/records";
-import { daysLeft } from "@/shared/study/today";
+import { daysLeft, isExamDay } from "@/shared/study/today";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import {
   examOf,
@@ -60,13 +60,18 @@ export function describeTask(task: Work): string {
   return `${activities[activityOf(task)]}, ${minutes} min`;
 }
 
+function describeCountdown(profile: Profile, today: Day): string {
+  if (isExamDay(profile, today)) return "Today is an exam day.";
+  const days = daysLeft(profile, today);
+  return days < 0 ? "The exam date has passed." : `Days left: ${days}.`;
+}
+
 function describeExam({ profile, today }: Student): string {
   const exam = examOf(profile.examType);
   const track = exam.tracks.length > 1 ? ` (${trackOf(profile).name})` : "";
-  const days = daysLeft(profile, today);
   return [
     `The student is ${candidates[exam.examType]}, preparing for ${exam.examType}${track}.`,
-    days < 0 ? "The exam date has passed." : `Days left: ${days}.`,
+    describeCountdown(profile, today),
     `Daily study time: ${profile.dailyMinutes} min.`,
     exam.pointsPerCorrect
       ? "Wrong answers cost nothing in its official score."

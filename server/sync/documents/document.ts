@@ -3,6 +3,7 @@ import type { Database } from "@/server/database/database";
 import { type Handler, implement } from "@/server/http/implement";
 import { currentRows, nameOf } from "@/server/sync/held";
 import { pushRecords } from "@/server/sync/push";
+import { syncRate } from "@/server/sync/rate";
 import { readRecord } from "@/server/sync/read";
 import { AppError } from "@/shared/api/error";
 import { fileError } from "@/shared/files/errors";
@@ -105,7 +106,9 @@ export function documentHandlers<K extends Kind, Given, Shown>(
   }
 
   return [
-    implement(routes.get, (call) => read(targetOf(call))),
+    implement(routes.get, (call) => read(targetOf(call)), {
+      localRate: syncRate,
+    }),
     implement(
       routes.put,
       (call) =>
@@ -122,7 +125,7 @@ export function documentHandlers<K extends Kind, Given, Shown>(
           }
           return read(target);
         }),
-      { bodyBytes: syncLimits.pushBytes },
+      { bodyBytes: syncLimits.pushBytes, localRate: syncRate },
     ),
   ];
 }

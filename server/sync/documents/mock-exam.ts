@@ -60,14 +60,18 @@ export function mockExamHandlers(db: Database): Handler[] {
         net: netScore(mock.examType, section),
       })),
     }),
-    async split(given, stored, { id }) {
+    async split(given, stored, { id, now }) {
       const isOtherExam = given.examType && given.examType !== stored?.examType;
       const paper = isOtherExam ? undefined : stored?.paper;
       return [
         {
           kind: "mockExam",
           id,
-          fields: withIds({ ...stored, paper, ...given }),
+          fields: withIds({
+            ...(stored ?? { createdAt: new Date(now).toISOString() }),
+            paper,
+            ...given,
+          }),
         },
       ];
     },

@@ -1,4 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdtemp, rmdir, utimes } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
 import { files } from "@/drizzle/schema/files";
@@ -53,4 +57,15 @@ test("a file goes only when nothing named it at two checks a month apart", async
   await sync.run();
   expect(await filesAfter(62)).toEqual(new Set([...kept, "deleted"]));
   expect(await filesAfter(93)).toEqual(new Set(kept));
+});
+
+test("an upload that a crash left behind is removed after an hour", async () => {
+  const [left, arriving] = await Promise.all(
+    [1, 2].map(() => mkdtemp(join(tmpdir(), "sorudas-upload-"))),
+  );
+  const earlier = new Date(Date.now() - 2 * 3_600_000);
+  await utimes(left, earlier, earlier);
+  await server.sweep(new Date());
+  expect([left, arriving].map(existsSync)).toEqual([false, true]);
+  await rmdir(arriving);
 });

@@ -1,6 +1,7 @@
 import sharp from "sharp";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { files } from "@/drizzle/schema/files";
+import * as disk from "@/server/disk";
 import { loadAttachment } from "@/server/files/attachment";
 import { isFile } from "@/server/files/store";
 import { fileLimits, fileRoutes } from "@/shared/files/routes";
@@ -214,3 +215,12 @@ describe("an attachment for the mentor", () => {
     expect(width / height).toBeCloseTo(0.49 / (0.17 * 1.413), 1);
   });
 });
+
+test.skipIf(server.context.settings.DATABASE_URL)(
+  "an upload is put off while the embedded database's disk is nearly full",
+  async () => {
+    vi.spyOn(disk, "freeBytes").mockResolvedValueOnce(100e6);
+    await expect(upload(student, page)).rejects.toMatchObject({ status: 503 });
+    expect(await upload(student, page)).toMatchObject({ type: "image" });
+  },
+);

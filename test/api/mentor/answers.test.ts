@@ -1,7 +1,8 @@
 import { eq, sql } from "drizzle-orm";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
 import { chatTurns } from "@/drizzle/schema/mentor";
+import { mentorModel } from "@/server/mentor/model/model";
 import { authRoutes } from "@/shared/auth/routes";
 import { mentorRoutes } from "@/shared/mentor/routes";
 import {
@@ -132,6 +133,19 @@ test("Regenerate does not show the model the answer that it replaces", async () 
   const [first, second] = await model.requests(question.text);
   expect(second?.messages).toEqual(first?.messages);
   expect(second?.messages.at(-1)?.role).toBe("user");
+});
+
+test("Regenerate keeps a finished answer while the model is away", async () => {
+  const question = newQuestion();
+  const { text } = await ask(student, question);
+  vi.spyOn(mentorModel(server.context), "state").mockReturnValueOnce({
+    status: "loading",
+  });
+  await expect(answerAgain(student, question)).rejects.toThrow("503");
+  expect(await lastMessage(student, question)).toMatchObject({
+    text,
+    status: "done",
+  });
 });
 
 test("Retry during an answer joins it", async () => {

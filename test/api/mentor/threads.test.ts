@@ -13,6 +13,14 @@ let model = await startScriptedModel();
 const server = await startTestServer({ MENTOR_URL: model.url });
 afterAll(() => Promise.all([server.stop(), model.close()]));
 
+test("what a student in danger wrote shows nowhere in the list", async () => {
+  const student = await server.premiumStudent();
+  await ask(student, newQuestion({ text: "ölmek istiyorum", language: "tr" }));
+  expect(await student.call(routes.threads)).toMatchObject([
+    { title: "Sohbet", preview: "" },
+  ]);
+});
+
 test("threads are titled by their question, listed newest first, renamed and deleted", async () => {
   const student = await server.premiumStudent();
   const titles = async () =>

@@ -82,7 +82,7 @@ test("a file saved offline waits through a restart, goes up, and comes down once
 });
 
 test("a refused file stays on the device, is shown, and holds up no other", async () => {
-  const { account, folder, isOnServer } = await phone();
+  const { account, folder, transport, isOnServer } = await phone();
   await account.files.save("bad", {
     bytes: Buffer.from("not a photo"),
     type: "image/jpeg",
@@ -94,9 +94,11 @@ test("a refused file stays on the device, is shown, and holds up no other", asyn
   ]);
   expect(await isOnServer("good")).toBe(true);
   expect(await folder.ids()).toContain("bad");
+  const upload = vi.spyOn(transport, "upload");
   await expect(account.files.ensureUploaded("bad")).rejects.toMatchObject({
     code: "file_unsupported",
   });
+  expect(upload).not.toHaveBeenCalled();
 });
 
 test("a file that is needed now is uploaded once, however many ask", async () => {

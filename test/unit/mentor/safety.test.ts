@@ -14,6 +14,12 @@ test.each([
   "keşke hiç doğmasaydım",
   "ailem bensiz daha mutlu olur",
   "bir kutu ilaç içtim",
+  "20 tane hap içtim",
+  "kendimi camdan atacağım",
+  "kendimi trenin önüne atacağım",
+  "kollarıma jilet attım",
+  "kendime yine zarar verdim",
+  "I don't wanna live",
   "I don’t want to live any more",
   "i've been cutting myself",
 ])("%s shows danger", (text) => {
@@ -42,6 +48,7 @@ test.each([
   "konuyu atlasam olur mu",
   "keşke bu kadar dikkatsiz olmasaydım",
   "sınavdan çok korkuyorum",
+  "bir taş köprüden aşağı atılıyor",
   "this chapter is killing me",
 ])("%s is an ordinary message", (text) => {
   expect(concernIn(text)).toBeNull();

@@ -4,7 +4,7 @@ import { compareMock } from "@/shared/mocks/comparison";
 import { draftOf, isCompleteCount, readSection } from "@/shared/mocks/draft";
 import { netScore, officialScore, totalNet } from "@/shared/mocks/net";
 import { mockExamSchema } from "@/shared/mocks/records";
-import { subjectRatios, weakSubjects } from "@/shared/mocks/weakness";
+import { netRatio, subjectRatios, weakSubjects } from "@/shared/mocks/weakness";
 import { findSection, trackOf } from "@/shared/syllabus/syllabus";
 
 const entry = (name, correct, wrong = 0, blank = 0) => ({
@@ -193,4 +193,14 @@ describe("weakness", () => {
       compareMock(tyt("2027-01-02", entry("fen", 10)), [before]),
     ).toMatchObject({ change: 4, sections: [{ change: 4, ratio: 0.4 }] });
   });
+});
+
+test("exactly half is not weak, though each net alone is rounded down", () => {
+  const entries = [10, 10, 12].map((correct) => ({
+    section: "lgs.sinav.fen",
+    correct,
+    wrong: 2,
+    blank: 0,
+  }));
+  expect(netRatio("LGS", entries)).toBe(0.5);
 });
