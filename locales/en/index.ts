@@ -2,7 +2,6 @@ export { default as account } from "./account.json" with { type: "json" };
 export { default as billing } from "./billing.json" with { type: "json" };
 export { default as common } from "./common.json" with { type: "json" };
 export { default as files } from "./files.json" with { type: "json" };
-export { default as formulas } from "./formulas.json" with { type: "json" };
 export { default as media } from "./media.json" with { type: "json" };
 export { default as mentor } from "./mentor.json" with { type: "json" };
 export { default as mistakes } from "./mistakes.json" with { type: "json" };
