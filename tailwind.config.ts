@@ -41,8 +41,11 @@ export default {
       semibold: "Inter-SemiBold",
       bold: "Inter-Bold",
       extrabold: "Inter-ExtraBold",
-      mono: "JetBrainsMono-Medium",
     },
-    extend: { maxWidth: { content: "720px" } },
+    extend: {
+      maxWidth: { content: "720px" },
+      // NativeWind's preset extends this name, which would win over the list above.
+      fontFamily: { mono: "JetBrainsMono-Medium" },
+    },
   },
 } satisfies Config;

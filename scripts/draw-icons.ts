@@ -18,6 +18,7 @@ const images = {
   },
   // Android masks the outer third of an adaptive icon.
   "icon-foreground": { viewBox: "-25 -25 150 150", ground: "" },
+  "notification-icon": { viewBox: "15 15 70 70", ground: "" },
 };
 
 for (const [name, { viewBox, ground }] of Object.entries(images)) {

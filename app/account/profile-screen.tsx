@@ -10,16 +10,15 @@ import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
 import { useStudentExit } from "@/hooks/account/use-student-exit";
 import { usePremium } from "@/hooks/billing/use-premium";
-import { useRecord } from "@/hooks/sync/use-records";
+import { useProfile } from "@/hooks/study/use-profile";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useTranslation } from "@/hooks/ui/use-translation";
-import { PROFILE_ID } from "@/shared/study/ids";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation(["account", "billing", "parents"]);
   const navigation = useNavigation();
   const format = useFormat();
-  const profile = useRecord("profile", PROFILE_ID);
+  const profile = useProfile();
   const premium = usePremium();
   const exit = useStudentExit();
   return (

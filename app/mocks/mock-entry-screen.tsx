@@ -5,38 +5,32 @@ import type { ScreenProps } from "@/app/navigation/screen-table";
 import { MissingMock } from "@/components/mocks/missing-mock";
 import { MockForm } from "@/components/mocks/mock-form";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
+import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useCache } from "@/hooks/sync/use-cache";
 import { useRecord } from "@/hooks/sync/use-records";
 import { resumeDraft } from "@/lib/mocks/kept-draft";
 import { draftOf } from "@/shared/mocks/draft";
-import { PROFILE_ID } from "@/shared/study/ids";
 import { examOf, trackOf } from "@/shared/syllabus/syllabus";
 
 export function NewMockScreen({
   route,
 }: ScreenProps<MockParams, "NewMock">): ReactElement {
-  const profile = useRecord("profile", PROFILE_ID);
+  const profile = useProfile();
   const cache = useCache();
   const today = useToday();
   const papers = profile ? trackOf(profile).papers : [];
   const { data: draft } = useQuery({
     queryKey: ["mock-draft", route.key],
-    queryFn: () => resumeDraft(cache, papers, today),
+    queryFn: () => resumeDraft(cache, papers, today, route.params?.paper),
     enabled: !!profile,
     staleTime: "static",
     gcTime: 0,
     throwOnError: true,
   });
   if (!profile || !draft) return <LoadingScreen />;
-  const paper =
-    papers.find(({ id }) => id === route.params?.paper)?.id ?? draft.paper;
   return (
-    <MockForm
-      examType={profile.examType}
-      papers={papers}
-      initial={{ ...draft, paper }}
-    />
+    <MockForm examType={profile.examType} papers={papers} initial={draft} />
   );
 }
 

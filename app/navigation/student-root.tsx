@@ -16,13 +16,12 @@ import { SaveFailureNotice } from "@/components/sync/save-failure-notice";
 import { loadLater } from "@/components/ui/load-later";
 import { LoadingScreen } from "@/components/ui/screen-boundary";
 import { useMistakeWatch } from "@/hooks/mistakes/use-mistake-watch";
+import { useProfile } from "@/hooks/study/use-profile";
 import { useToday } from "@/hooks/study/use-today";
 import { useWeek } from "@/hooks/study/use-week";
 import { AccountProvider } from "@/hooks/sync/account-provider";
-import { useRecord } from "@/hooks/sync/use-records";
 import { useHasArrived } from "@/hooks/sync/use-sync-status";
 import { useOnline } from "@/hooks/ui/use-online";
-import { PROFILE_ID } from "@/shared/study/ids";
 
 const { Profile, Paywall, Privacy, Terms } = accountScreens;
 const studentScreens = {
@@ -74,7 +73,7 @@ function AfterHome(): ReactElement | null {
 function StudentFlow(): ReactElement {
   useMistakeWatch();
   const arrived = useHasArrived("ready");
-  const profile = useRecord("profile", PROFILE_ID);
+  const profile = useProfile();
   if (profile === undefined) return <LoadingScreen />;
   if (!arrived) return <FirstSyncScreen />;
   return profile ? (

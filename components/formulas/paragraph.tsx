@@ -42,7 +42,9 @@ function runOf({ text, bold, italic, code }: TextSpan, key: number): ReactNode {
       key={key}
       className={classNames(
         bold && "font-bold",
-        italic && "italic",
+        italic && "web:italic",
+        // Phones do not slant a font that has no italic face.
+        italic && !bold && "native:font-semibold",
         code && "bg-primary/10 font-mono",
       )}
     >

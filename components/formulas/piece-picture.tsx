@@ -18,11 +18,13 @@ export const PiecePicture = memo(function PiecePicture({
   scale,
 }: PiecePictureProps): ReactElement {
   const { foreground } = useColors();
+  // react-native-svg drops the fraction of a height, and would shrink the picture to fit.
+  const height = Math.ceil((ascent + depth) * scale);
   return (
     <Svg
       width="100%"
-      height={(ascent + depth) * scale}
-      viewBox={`0 ${-ascent} ${width} ${ascent + depth}`}
+      height={height}
+      viewBox={`0 ${-ascent} ${width} ${height / scale}`}
       style={{ position: "absolute", top: 0, overflow: "visible" }}
     >
       <Path

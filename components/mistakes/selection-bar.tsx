@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { PrintButton } from "@/components/mistakes/print-button";
-import { TopicPickerSheet } from "@/components/study/topic-picker-sheet";
+import { TopicSheet } from "@/components/mistakes/topic-sheet";
 import { CheckMark } from "@/components/ui/check-mark";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -20,7 +20,7 @@ export function SelectionBar({
   selection: Selection;
 }): ReactElement {
   const { t } = useTranslation(["mistakes", "common"]);
-  const { edit, remove } = useMistakeEdits();
+  const { remove } = useMistakeEdits();
   const [isPickingTopic, setPickingTopic] = useState(false);
   const chosen = shown.filter(({ id }) => selection.ids?.has(id));
   const isEmpty = chosen.length === 0;
@@ -63,17 +63,13 @@ export function SelectionBar({
         label={t("common:actions.cancel")}
         onPress={selection.stop}
       />
-      <TopicPickerSheet
-        visible={isPickingTopic}
-        onClose={() => setPickingTopic(false)}
-        onPick={(topic) => {
-          edit(
-            chosen.map(({ id }) => id),
-            topic,
-          );
-          selection.stop();
-        }}
-      />
+      {isPickingTopic && (
+        <TopicSheet
+          mistakeIds={chosen.map(({ id }) => id)}
+          onSet={selection.stop}
+          onClose={() => setPickingTopic(false)}
+        />
+      )}
     </View>
   );
 }

@@ -17,15 +17,11 @@ export function Hint({ text, isBusy, children }: HintProps): ReactElement {
   return (
     <View className="min-h-11 flex-row items-center gap-2">
       {isBusy && <ActivityIndicator aria-hidden color={colors.primary} />}
-      <Text
-        aria-live="polite"
-        variant="label"
-        color="muted"
-        maxFontSizeMultiplier={1.3}
-        className="flex-1"
-      >
-        {text}
-      </Text>
+      <View aria-live="polite" className="flex-1">
+        <Text variant="label" color="muted" maxFontSizeMultiplier={1.3}>
+          {text}
+        </Text>
+      </View>
       {children}
     </View>
   );

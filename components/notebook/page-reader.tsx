@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useNotebook } from "@/hooks/notebook/use-notebook";
+import { useAccount } from "@/hooks/sync/use-account";
 import { useRecords } from "@/hooks/sync/use-records";
 import { useOnline } from "@/hooks/ui/use-online";
 import { findQuestionsOfAll } from "@/lib/notebook/find-questions";
@@ -7,7 +7,7 @@ import { newestFirst } from "@/shared/notebook/records";
 
 /** Has the questions found on every page that awaits them, whichever screen is open. Draws nothing. */
 export function PageReader(): null {
-  const notebook = useNotebook();
+  const notebook = useAccount();
   const isOnline = useOnline();
   const pages = useRecords("notebookPage") ?? [];
   const pageIds = pages

@@ -5,7 +5,24 @@ import {
   useRef,
   useState,
 } from "react";
+import { View, type ViewProps } from "react-native";
 import type { ListProps } from "@/components/ui/list-props";
+
+/** FlashList throws if a row reports its size after the list has shrunk, which would close the app. */
+function Cell({ onLayout, ...rest }: ViewProps): ReactElement {
+  return (
+    <View
+      {...rest}
+      onLayout={(event) => {
+        try {
+          onLayout?.(event);
+        } catch {
+          // The row is about to be removed.
+        }
+      }}
+    />
+  );
+}
 
 /** A list of any length, which draws only the rows near the screen. */
 export function List<Item>({
@@ -40,7 +57,9 @@ export function List<Item>({
       ref={list}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
+      // FlashList counts its rows before an interrupted render has brought their items.
+      renderItem={({ item }) => (item === undefined ? null : renderItem(item))}
+      CellRendererComponent={Cell}
       getItemType={typeOf}
       numColumns={columns}
       ListHeaderComponent={header}

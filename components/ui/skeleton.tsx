@@ -26,6 +26,7 @@ export function SkeletonList({
   const { t } = useTranslation();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t("loading")}
       aria-busy

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { loadFonts } from "@/lib/fonts/load-fonts";
 import { preloadWeek } from "@/lib/plan/preload-week";
 import { restorePreferences } from "@/lib/preferences/preferences";
+import { setReminder } from "@/lib/reminders/reminder";
 import { readLaunchLink } from "@/lib/session/reset-link";
 import { restoreSession, sessionStore } from "@/lib/session/session";
 import { keepLinkForSignIn } from "@/lib/session/wanted-link";
@@ -11,6 +12,10 @@ import { localDay } from "@/shared/time/day";
 
 void preventAutoHideAsync();
 keepLinkForSignIn();
+// However a session ends, whoever signs in next must not get its reminder.
+sessionStore.subscribe(({ account }, before) => {
+  if (before.account && !account) setReminder(null);
+});
 
 const launch = Promise.allSettled([
   restoreSession().then(readHome),

@@ -1,7 +1,6 @@
 import { useAccount } from "@/hooks/sync/use-account";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { confirm } from "@/lib/feedback/confirm";
-import { setReminder } from "@/lib/reminders/reminder";
 import { deleteAccount, signOut } from "@/lib/session/actions";
 
 interface StudentExit {
@@ -28,13 +27,8 @@ export function useStudentExit(): StudentExit {
 
   return {
     async signOut() {
-      if (!(await mayLeave())) return;
-      setReminder(null);
-      await signOut();
+      if (await mayLeave()) await signOut();
     },
-    async deleteAccount() {
-      await deleteAccount(() => account.wipe());
-      setReminder(null);
-    },
+    deleteAccount: () => deleteAccount(() => account.wipe()),
   };
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useAddNotes } from "@/hooks/notebook/use-add-notes";
+import { useAccount } from "@/hooks/sync/use-account";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { hideToast, showToast } from "@/lib/feedback/toast";
 import type { Conversation } from "@/lib/mentor/conversation";
 import { splitQuestions } from "@/lib/mentor/split-questions";
 import { type Attachment, pagesOf, type Turn } from "@/lib/mentor/turns";
+import { addNotes } from "@/lib/notebook/add-notes";
 
 /** An existing page, the page that was sent in chat, or, with neither, a new one. */
 export interface NotePlace {
@@ -21,7 +22,7 @@ type SaveNotes = (
 export function useSaveNotes(conversation: Conversation): SaveNotes {
   const { t } = useTranslation("mentor");
   const navigation = useNavigation();
-  const addNotes = useAddNotes();
+  const account = useAccount();
 
   return async (how, { answer: { text } }, { pageId, attachment }) => {
     const notes =
@@ -30,7 +31,7 @@ export function useSaveNotes(conversation: Conversation): SaveNotes {
     // Finding the questions on a page takes the server a moment.
     const waiting = { text: t("notes.placing") };
     if (attachment) showToast(waiting);
-    const placedOn = await addNotes({
+    const placedOn = await addNotes(account, {
       pageId,
       source: attachment && {
         ...attachment,

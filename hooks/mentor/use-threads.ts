@@ -23,8 +23,9 @@ export function useThreads(): Threads {
   const { data, error, refetch } = useQuery({
     queryKey,
     subscribed: useIsFocused(),
-    queryFn: async () => {
-      const threads = await api.call(mentorRoutes.threads);
+    queryFn: async ({ signal }) => {
+      // A list that was overtaken must not land: it lacks the newest thread, which would be forgotten.
+      const threads = await api.call(mentorRoutes.threads, {}, { signal });
       await chats.keepOnly(threads);
       return threads;
     },

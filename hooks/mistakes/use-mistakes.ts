@@ -37,5 +37,7 @@ export function useMistake(id: string): Mistake | null | undefined {
   const attempts = useRecords("mistakeAttempt", id);
   if (item === null && hasArrived) return null;
   if (!item || crop === undefined || !attempts) return undefined;
-  return reuseMistake(item, crop ?? undefined, attempts, examDate);
+  // A chat message's group also holds the attempts at each question in it.
+  const own = attempts.filter(({ itemId }) => itemId === id);
+  return reuseMistake(item, crop ?? undefined, own, examDate);
 }

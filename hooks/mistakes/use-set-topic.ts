@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useCache } from "@/hooks/sync/use-cache";
+import { deviceCopy } from "@/lib/store/device-copy";
 import { findTopic } from "@/shared/syllabus/syllabus";
 
 const KEY = "mistakes.recentTopics";
@@ -15,11 +16,11 @@ interface TopicSetter {
 
 export function useSetTopic(): TopicSetter {
   const { edit } = useMistakeEdits();
-  const cache = useCache();
+  const saved = deviceCopy<string[]>(useCache(), KEY);
   const queries = useQueryClient();
   const { data: recent = [] } = useQuery({
     queryKey: [KEY],
-    queryFn: async () => JSON.parse((await cache.get(KEY)) ?? "[]") as string[],
+    queryFn: async () => (await saved.read()) ?? [],
     staleTime: Infinity,
   });
   return {
@@ -33,8 +34,7 @@ export function useSetTopic(): TopicSetter {
 
       const ids = [...new Set([id, ...recent])].slice(0, KEPT);
       queries.setQueryData([KEY], ids);
-      // Losing a suggestion is not worth a message.
-      cache.set(KEY, JSON.stringify(ids)).catch(() => undefined);
+      void saved.write(ids);
     },
   };
 }

@@ -19,7 +19,7 @@ export function useAdvice({
     refetchOnWindowFocus: false,
     async queryFn({ signal }) {
       // The server advises on its own copy of the mock.
-      await sync.run();
+      await sync.syncRecords();
       const params = { mockId: id };
       let analysis = await api.call(
         mockRoutes.analyse,

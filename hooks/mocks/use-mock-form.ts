@@ -8,7 +8,9 @@ import { haptic } from "@/lib/feedback/haptics";
 import { newId } from "@/lib/ids";
 import { keepDraft } from "@/lib/mocks/kept-draft";
 import {
+  problemOf,
   readSection,
+  type DraftProblem,
   type MockDraft,
   type SectionReading,
   type TypedCounts,
@@ -17,7 +19,6 @@ import type { MockSection } from "@/shared/mocks/records";
 import type { ExamType } from "@/shared/syllabus/exam-type";
 import type { Paper, Section } from "@/shared/syllabus/types";
 import type { Stored } from "@/shared/sync/kinds";
-import { daySchema } from "@/shared/time/day-schema";
 
 export interface MockFormStart {
   examType: ExamType;
@@ -34,7 +35,7 @@ interface MockForm {
   readings: (SectionReading & { section: Section })[];
   entries: MockSection[];
   /** Why saving was refused. */
-  problem?: "date" | "counts" | "empty";
+  problem?: DraftProblem;
   save(): void;
 }
 
@@ -61,6 +62,7 @@ export function useMockForm({
   }));
   const entries = readings.flatMap((reading) => reading.entries);
 
+  const problem = problemOf(draft, readings, today);
   const change = useCallback(
     (changed: Partial<MockDraft>) =>
       setDraft((last) => ({ ...last, ...changed })),
@@ -75,17 +77,6 @@ export function useMockForm({
     if (edited && !saved) keepDraft(cache, draft);
   }, [cache, draft, edited, saved]);
 
-  function findProblem(): MockForm["problem"] {
-    if (
-      !daySchema.safeParse(draft.date).success ||
-      draft.date > today ||
-      draft.date < "2000"
-    )
-      return "date";
-    if (readings.some((reading) => reading.problem)) return "counts";
-    return entries.length === 0 ? "empty" : undefined;
-  }
-
   // A new mock's draft is kept for next time; only changes to a saved one could be lost.
   const allowLeaving = useLeaveGuard(!!saved && edited, {
     title: t("title"),
@@ -97,12 +88,12 @@ export function useMockForm({
     draft,
     readings,
     entries,
-    problem: tried ? findProblem() : undefined,
+    problem: tried ? problem : undefined,
     type,
     change,
     save() {
       setTried(true);
-      if (findProblem()) return haptic("error");
+      if (problem) return haptic("error");
       if (finished.current) return;
       finished.current = true;
       allowLeaving();

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useMediaPicker } from "@/hooks/media/use-media-picker";
-import { useNotebook } from "@/hooks/notebook/use-notebook";
+import { useAccount } from "@/hooks/sync/use-account";
 import { showError } from "@/lib/feedback/toast";
 import { newId } from "@/lib/ids";
 import { isOnline } from "@/lib/network/connection";
@@ -19,7 +19,7 @@ interface NewPage {
 
 /** Makes a page and opens it. On the Page screen it takes the current page's place. */
 export function useNewPage(): NewPage {
-  const notebook = useNotebook();
+  const notebook = useAccount();
   const navigation = useNavigation();
   const media = useMediaPicker();
   const [lastSource, setLastSource] = useState<PageSource | null>(null);

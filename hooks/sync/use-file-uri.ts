@@ -10,12 +10,11 @@ interface FileUri {
   /** Undefined while loading, after a failure, and without an id. */
   uri: string | undefined;
   failed: boolean;
-  retry: () => void;
 }
 
 export function useFileUri(id: string | null | undefined): FileUri {
   const files = useFiles();
-  const { data, errorUpdateCount, refetch } = useQuery({
+  const { data, errorUpdateCount } = useQuery({
     queryKey: ["file-uri", id],
     queryFn: id ? () => files.uri(id) : skipToken,
     staleTime: Infinity,
@@ -25,6 +24,5 @@ export function useFileUri(id: string | null | undefined): FileUri {
   return {
     uri: data,
     failed: data === undefined && errorUpdateCount > 0,
-    retry: () => void refetch(),
   };
 }

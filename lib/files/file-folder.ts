@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 import type { FileFolder, FileSource } from "@/lib/files/types";
 import { newId } from "@/lib/ids";
 
@@ -8,6 +9,14 @@ const formats = [
   { type: "image/png", extension: ".png" },
   { type: "application/pdf", extension: ".pdf" },
 ] as const;
+
+/** Where Expo's modules leave their own copies of photos and PDFs. */
+const MODULE_CACHES = [
+  "ImagePicker",
+  "ImageManipulator",
+  "DocumentPicker",
+  "Print",
+];
 
 /** Files are found by id each time. No path is stored, because an update can move the documents folder. */
 export function openFileFolder(userId: string): FileFolder {
@@ -51,7 +60,12 @@ export function openFileFolder(userId: string): FileFolder {
         name.slice(0, name.lastIndexOf(".")),
       ),
     async clear() {
-      if (folder.exists) folder.delete();
+      const leftovers = MODULE_CACHES.map(
+        (name) => new Directory(Paths.cache, name),
+      );
+      for (const place of [folder, ...leftovers])
+        if (place.exists) place.delete();
+      await Image.clearDiskCache();
     },
   };
 }

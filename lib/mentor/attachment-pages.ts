@@ -1,5 +1,5 @@
 import { api } from "@/lib/api/client";
-import { type DeviceCopy, deviceCopy } from "@/lib/mentor/device-copy";
+import { type DeviceCopy, deviceCopy } from "@/lib/store/device-copy";
 import { type Attachment, pagesOf } from "@/lib/mentor/turns";
 import { PAGE_QUEUE_MS } from "@/lib/notebook/create-pages";
 import type { Account } from "@/lib/sync/account";
@@ -62,6 +62,6 @@ export class AttachmentPages {
   }
 
   private savedImageId(fileId: string, page: number): DeviceCopy<string> {
-    return deviceCopy(this.account.cache, `pages/${fileId}/${page}`);
+    return deviceCopy(this.account.cache, `mentor/pages/${fileId}/${page}`);
   }
 }

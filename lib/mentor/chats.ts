@@ -2,7 +2,7 @@ import { api } from "@/lib/api/client";
 import { newId } from "@/lib/ids";
 import { AttachmentPages } from "@/lib/mentor/attachment-pages";
 import { Conversation } from "@/lib/mentor/conversation";
-import { type DeviceCopy, deviceCopy } from "@/lib/mentor/device-copy";
+import { type DeviceCopy, deviceCopy } from "@/lib/store/device-copy";
 import { Draft, type SavedDraft } from "@/lib/mentor/draft";
 import type { Asked } from "@/lib/mentor/turns";
 import type { Account } from "@/lib/sync/account";
@@ -16,7 +16,7 @@ export class Chats {
   private readonly drafts = new Map<string, Draft>();
 
   constructor(private readonly account: Account) {
-    this.savedThreads = deviceCopy(account.cache, "threads");
+    this.savedThreads = deviceCopy(account.cache, "mentor/threads");
     this.pages = new AttachmentPages(account);
   }
 
@@ -25,7 +25,7 @@ export class Chats {
       this.conversations.get(threadId) ??
       new Conversation(threadId, {
         api,
-        copy: deviceCopy(this.account.cache, `threads/${threadId}`),
+        copy: deviceCopy(this.account.cache, `mentor/threads/${threadId}`),
         prepare: (asked, about) => this.prepare(asked, about),
         onDeleted: () => this.forget(threadId),
       });
@@ -71,7 +71,7 @@ export class Chats {
   }
 
   private savedDraft(name: string): DeviceCopy<SavedDraft> {
-    return deviceCopy(this.account.cache, `drafts/${name}`);
+    return deviceCopy(this.account.cache, `mentor/drafts/${name}`);
   }
 
   /** A page or a mistake made on this device may still be waiting to be sent. */

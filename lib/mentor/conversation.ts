@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import type { DeviceCopy } from "@/lib/mentor/device-copy";
+import type { DeviceCopy } from "@/lib/store/device-copy";
 import {
   type Api,
   followAnswer,

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { DeviceFiles } from "@/lib/files/device-files";
 import type { PickedMedia } from "@/lib/media/media";
-import type { DeviceCopy } from "@/lib/mentor/device-copy";
+import type { DeviceCopy } from "@/lib/store/device-copy";
 import type { Asked, Attachment } from "@/lib/mentor/turns";
 import { AppError } from "@/shared/api/error";
 import { MAX_MESSAGE_LENGTH } from "@/shared/mentor/messages";
@@ -53,7 +53,9 @@ export class Draft {
 
   async restore(): Promise<void> {
     const saved = await this.parts.copy.read();
-    if (saved) this.putBack(saved);
+    if (!saved) return;
+    this.putBack(saved);
+    this.save();
   }
 
   write(text: string): void {

@@ -15,6 +15,7 @@ export async function resumeDraft(
   cache: AccountCache,
   papers: Paper[],
   today: Day,
+  wantedPaper?: string,
 ): Promise<MockDraft> {
   const {
     paper,
@@ -22,7 +23,10 @@ export async function resumeDraft(
     typed = {},
     split = [],
   }: Partial<MockDraft> = JSON.parse((await cache.get(KEY)) ?? "{}");
-  const chosen = (papers.find(({ id }) => id === paper) ?? papers[0]!).id;
+  const chosen =
+    [wantedPaper, paper].find((named) =>
+      papers.some(({ id }) => id === named),
+    ) ?? papers[0]!.id;
   const begun = Object.entries(typed).some(
     ([id, counts]) =>
       id.startsWith(`${chosen}.`) && Object.values(counts).some(Boolean),

@@ -32,8 +32,4 @@ export class AccountCache {
       ),
     );
   }
-
-  remove(key: string): Promise<void> {
-    return this.set(key, null);
-  }
 }

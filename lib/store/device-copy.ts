@@ -7,12 +7,11 @@ export interface DeviceCopy<Value> {
   write(value: Value | null): Promise<void>;
 }
 
-/** A value kept for the next launch. Chat goes on without it where storage is full or unreadable. */
+/** A value kept for the next launch. The app goes on without it where storage is full or unreadable. */
 export function deviceCopy<Value>(
   cache: DeviceCache,
-  name: string,
+  key: string,
 ): DeviceCopy<Value> {
-  const key = `mentor/${name}`;
   return {
     read: () =>
       cache

@@ -17,7 +17,8 @@ export class SyncEngine {
   readonly activity = createStore<Activity>(() => ({ runs: 0, problem: null }));
   readonly progress: Puller["progress"];
   private readonly puller: Puller;
-  private readonly syncRecords = coalesce(() => this.exchange());
+  /** Records alone, for a caller that cannot wait for photos. Unlike `run`, it rejects. */
+  readonly syncRecords = coalesce(() => this.exchange());
 
   constructor(
     private readonly parts: SyncParts,

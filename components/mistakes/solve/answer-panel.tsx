@@ -27,7 +27,19 @@ export function AnswerPanel({
   const navigation = useNavigation();
   const format = useFormat();
   // The round's copy gets its new due day a moment after the verdict shows.
-  const { id: mistakeId, answer, due } = useMistake(mistake.id) ?? mistake;
+  const {
+    id: mistakeId,
+    answer,
+    due,
+    reviewed,
+  } = useMistake(mistake.id) ?? mistake;
+  function outlook(): string {
+    if (reviewed) return t("item.reviewedHint");
+    return due
+      ? t("item.comesBack", { date: format.date(due, "withWeekday") })
+      : t("solve.mastered");
+  }
+
   if (!given) {
     return (
       <>
@@ -60,11 +72,7 @@ export function AnswerPanel({
                 choice: given.choice,
               })
         }
-        message={
-          due
-            ? t("item.comesBack", { date: format.date(due, "withWeekday") })
-            : t("solve.mastered")
-        }
+        message={outlook()}
       />
       <View className="flex-row gap-2">
         {!given.correct && (

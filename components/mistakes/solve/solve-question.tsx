@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { TopBar } from "@/components/ui/top-bar";
 import { View } from "@/components/ui/view";
 import type { Round } from "@/hooks/mistakes/use-round";
+import { useBackButton } from "@/hooks/ui/use-back-button";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import type { Mistake } from "@/shared/mistakes/mistake";
 
@@ -29,6 +30,8 @@ export function SolveQuestion({
   const [isChecking, setChecking] = useState(false);
   const given = round.answers.find(({ mistakeId }) => mistakeId === mistake.id);
   const isRevealed = given !== undefined || isChecking;
+  const onBack = round.answers.length > 0 ? round.finish : undefined;
+  useBackButton(onBack);
   const scroller = useRef<ScrollView>(null);
   const progress = t("solve.progress", {
     number: round.position + 1,
@@ -60,7 +63,7 @@ export function SolveQuestion({
         <TopBar
           title={t("solve.title")}
           caption={progress}
-          onBack={round.answers.length > 0 ? round.finish : undefined}
+          onBack={onBack}
           action={
             !given && (
               <Button

@@ -118,3 +118,10 @@ test("an upload that stops moving times out, and one that is stopped is cancelle
     { reason: { code: "cancelled" } },
   ]);
 });
+
+test("wiping an account also removes the picker's own copy of a photo", async () => {
+  const original = new File(Paths.cache, "ImagePicker", "original.jpg");
+  original.create({ intermediates: true });
+  await launch().wipe();
+  expect(original.exists).toBe(false);
+});

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
 import type { PickedMedia } from "@/lib/media/media";
-import { deviceCopy } from "@/lib/mentor/device-copy";
+import { deviceCopy } from "@/lib/store/device-copy";
 import { Draft, type SavedDraft } from "@/lib/mentor/draft";
 import type { Asked } from "@/lib/mentor/turns";
 import { AppError } from "@/shared/api/error";
@@ -31,7 +31,7 @@ function device() {
     await draft.restore();
     return draft;
   }
-  return { draft: open(), uploadNow, restart };
+  return { draft: open(), open, uploadNow, restart };
 }
 
 test("a failed message comes back, and is the same message when sent again after a restart", async () => {
@@ -115,5 +115,24 @@ test("too long a message is refused whole, not cut", async () => {
   expect(draft.state.getState()).toMatchObject({
     text,
     error: { code: "message_too_long" },
+  });
+});
+
+test("attaching a page before the saved text is read loses neither", async () => {
+  const { draft, open, restart } = device();
+  draft.write("Neden B değil?");
+  await restart();
+  const reopened = open();
+  const restoring = reopened.restore();
+  reopened.setAttachment({
+    fileId: "page",
+    type: "image",
+    pages: 1,
+    pick: null,
+  });
+  await restoring;
+  expect((await restart()).state.getState()).toMatchObject({
+    text: "Neden B değil?",
+    attachment: { fileId: "page" },
   });
 });
