@@ -11,8 +11,8 @@ import { ToastHost } from "@/components/ui/toast-host";
 import { useLaunch } from "@/hooks/account/use-launch";
 
 export function App(): ReactElement | null {
-  if (!useLaunch()) return null;
-  return (
+  // Built first, so that its code is loaded while the device is being read.
+  const app = (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeRoot>
         <ScreenBoundary>
@@ -23,4 +23,5 @@ export function App(): ReactElement | null {
       </ThemeRoot>
     </SafeAreaProvider>
   );
+  return useLaunch() ? app : null;
 }

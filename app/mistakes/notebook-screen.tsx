@@ -1,8 +1,4 @@
-import {
-  type NavigationProp,
-  useIsFocused,
-  useNavigation,
-} from "@react-navigation/native";
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import type { MistakeTabs } from "@/app/mistakes/screens";
 import type { ScreenProps } from "@/app/navigation/screen-table";
@@ -14,6 +10,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { TabHeader } from "@/components/ui/top-bar";
 import { View } from "@/components/ui/view";
 import { useWhileFocused } from "@/hooks/mistakes/use-while-focused";
+import { useIsInView } from "@/hooks/ui/use-is-in-view";
 import { useTranslation } from "@/hooks/ui/use-translation";
 
 const parts = ["mistakes", "pages"] as const;
@@ -25,7 +22,7 @@ export function NotebookScreen({
   const navigation = useNavigation<NavigationProp<MistakeTabs, "Notebook">>();
   const part = route.params?.show === "pages" ? "pages" : "mistakes";
   // The tab may be drawn ahead of its first visit, which is too soon to read a year of mistakes.
-  const wasVisited = useWhileFocused(useIsFocused());
+  const wasVisited = useWhileFocused(useIsInView());
   const list =
     part === "pages" ? <PageList /> : <MistakeList lead={<ShareCard />} />;
   const partSwitch = (

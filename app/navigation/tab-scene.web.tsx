@@ -6,9 +6,11 @@ export function TabScene({ children }: { children: ReactNode }): ReactElement {
   const isHidden = !useIsFocused();
   // A tab that starts hidden is drawn in slices, between which taps are answered.
   const isDrawn = useDeferredValue(true, !isHidden);
+  // Changing it restyles the whole tab, which can wait for a frame.
+  const isInert = useDeferredValue(isHidden);
   return (
     <div
-      inert={isHidden}
+      inert={isInert}
       className="absolute inset-0 flex flex-col [contain:strict]"
       style={isHidden ? { clip: "rect(0 0 0 0)" } : undefined}
     >

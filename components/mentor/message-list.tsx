@@ -115,6 +115,7 @@ function Rows({ conversation, ask, act }: Chat & { act: Act }): ReactElement {
         header={header}
         endMargin={0}
         startsAtEnd
+        scrollsItself={isAtEnd}
         {...listProps}
       />
       {!isAtEnd && (

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { Pressable } from "react-native";
 import type { BasePressableProps } from "@/components/ui/base-pressable";
 
 /** A real button answers Space and Enter in any role, and renders nothing on a hover or a press. */
-export function BasePressable(props: BasePressableProps): ReactElement {
-  const { className = "", onPress, onLongPress, ...rest } = props;
-  // Browsers have no long press.
-  if (onLongPress) return <Pressable {...props} />;
+export function BasePressable({
+  className = "",
+  onPress,
+  onLongPress,
+  ...rest
+}: BasePressableProps): ReactElement {
   return (
     <button
       {...rest}
@@ -17,6 +18,14 @@ export function BasePressable(props: BasePressableProps): ReactElement {
         event.stopPropagation();
         onPress?.();
       }}
+      // A browser's long press, or a right click.
+      onContextMenu={
+        onLongPress &&
+        ((event) => {
+          event.preventDefault();
+          onLongPress();
+        })
+      }
     />
   );
 }

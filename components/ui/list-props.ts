@@ -28,6 +28,8 @@ export interface ListProps<Item> {
   /** Space under the last row. */
   endMargin?: number;
   startsAtEnd?: boolean;
+  /** A browser ignores taps during a scroll, unless it is the list's own doing. */
+  scrollsItself?: boolean;
   onScroll?: (position: ScrollPosition) => void;
   /** The list or its content has changed height. */
   onResize?: () => void;

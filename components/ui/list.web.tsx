@@ -9,9 +9,6 @@ import {
 import { Virtualizer, type VirtualizerHandle } from "virtua";
 import type { ListProps } from "@/components/ui/list-props";
 
-// Virtua turns pointer events off during a scroll, and a streaming answer scrolls all the time.
-const LINE = "pointer-events-auto flex flex-col";
-
 /** Virtua asks for each line at every scroll event, and skips those that are the same element. */
 function onceEach(
   lineAt: (line: number) => ReactElement,
@@ -35,6 +32,7 @@ export function List<Item>({
   gutter,
   endMargin = 24,
   startsAtEnd,
+  scrollsItself,
   onScroll,
   onResize,
   ref,
@@ -61,10 +59,11 @@ export function List<Item>({
     [],
   );
 
+  const lineClass = `flex flex-col ${scrollsItself ? "pointer-events-auto" : ""}`;
   function lineAt(line: number): ReactElement {
     if (line === 0)
       return (
-        <div key="header" className={LINE}>
+        <div key="header" className={lineClass}>
           {header}
           {items.length === 0 && empty}
         </div>
@@ -75,7 +74,7 @@ export function List<Item>({
     return (
       <div
         key={`row ${keyOf(items[first]!, first)}`}
-        className={LINE}
+        className={lineClass}
         style={
           columns > 1
             ? {

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { useIsInView } from "@/hooks/ui/use-is-in-view";
 import { api } from "@/lib/api/client";
 import { mentorRoutes } from "@/shared/mentor/routes";
 import type { MentorState } from "@/shared/mentor/state";
@@ -9,7 +9,7 @@ const ASK_AGAIN_MS = 3000;
 export function useMentorState(): MentorState | undefined {
   return useQuery({
     queryKey: ["mentor", "state"],
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     queryFn: () => api.call(mentorRoutes.state),
     refetchInterval: ({ state }) =>
       state.data?.status !== "ready" && ASK_AGAIN_MS,

@@ -1,6 +1,6 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useChats } from "@/hooks/mentor/use-chats";
+import { useIsInView } from "@/hooks/ui/use-is-in-view";
 import { api } from "@/lib/api/client";
 import type { Thread } from "@/shared/mentor/messages";
 import { mentorRoutes } from "@/shared/mentor/routes";
@@ -22,7 +22,7 @@ export function useThreads(): Threads {
   });
   const { data, error, refetch } = useQuery({
     queryKey,
-    subscribed: useIsFocused(),
+    subscribed: useIsInView(),
     queryFn: async ({ signal }) => {
       // A list that was overtaken must not land: it lacks the newest thread, which would be forgotten.
       const threads = await api.call(mentorRoutes.threads, {}, { signal });

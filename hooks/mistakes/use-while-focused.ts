@@ -1,9 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
+import { useIsInView } from "@/hooks/ui/use-is-in-view";
 
 /** The value, held still while another screen covers this one. */
 export function useWhileFocused<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
+  const isFocused = useIsInView();
   const [held, setHeld] = useState(value);
   if (isFocused && held !== value) setHeld(value);
   return isFocused ? value : held;
