@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { CropPicture } from "@/components/mistakes/crop-picture";
 import { OptionRow } from "@/components/mistakes/option-row";
 import { Text } from "@/components/ui/text";
@@ -7,6 +7,7 @@ import { useMistakeEdits } from "@/hooks/mistakes/use-mistake-edits";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { questionName } from "@/lib/mistakes/labels";
 import type { ResolvedItem } from "@/shared/mistakes/mistake";
+import type { Picture } from "@/shared/mistakes/records";
 
 const layouts = {
   roomy: { height: 132, row: "gap-2", frame: "", options: "" },
@@ -29,7 +30,11 @@ export function AddedRow({
   const { t } = useTranslation("mistakes");
   const { edit } = useMistakeEdits();
   const { height, row, frame, options } = layouts[layout];
-  const picture = item.pictures.at(-1);
+  // Its file is read after the sheet is drawn.
+  const picture = useDeferredValue<Picture | null | undefined>(
+    item.pictures.at(-1),
+    null,
+  );
   const question = questionName(item, t);
   return (
     <View className={row}>

@@ -40,8 +40,8 @@ export function MarkPanel(props: MarkPanelProps): ReactElement {
   const active = questionWithId(questions, useStore(marker.activeId));
   const wrongIds = idsToAdd(questions);
 
-  function addWrong(): void {
-    adding.add(page.id, wrongIds);
+  function close(): void {
+    adding.close();
     marker.settle();
   }
 
@@ -56,9 +56,9 @@ export function MarkPanel(props: MarkPanelProps): ReactElement {
         label={t("mark.add")}
         disabled={wrongIds.length === 0}
         className="px-3"
-        onPress={addWrong}
+        onPress={() => adding.add(page.id, wrongIds)}
       />
-      <AddedSheet adding={adding} onNextPage={nextPage?.open} />
+      <AddedSheet adding={{ ...adding, close }} onNextPage={nextPage?.open} />
     </>
   );
 }

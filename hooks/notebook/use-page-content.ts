@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useRecord, useRecords } from "@/hooks/sync/use-records";
 import type { PageContent } from "@/lib/notebook/page-content";
 import { inkLayers } from "@/shared/notebook/ink";
@@ -21,7 +21,8 @@ export function usePageContent(
   const textBoxes = useRecords("textBox", pageId);
   const marks = useRecords("questionMark", pageId);
   const notes = useRecords("mentorNote", pageId);
-  const items = useRecords("mistakeItem", pageId);
+  // The confirmation of a mistake is drawn first, and the page behind it after.
+  const items = useDeferredValue(useRecords("mistakeItem", pageId));
   const layers = useMemo(() => batches && inkLayers(batches), [batches]);
 
   if (!page) return page;

@@ -97,16 +97,19 @@ export async function examinePage({
     if (examined.questions.length) return examined;
   }
 
-  let chosen: { view: Warped; examined: Examined } | undefined;
+  let chosen: Examined | undefined;
   for await (const view of straightViews(photo)) {
-    const examined = await examineView(photo, view);
-    if (!chosen || examined.questions.length) chosen = { view, examined };
+    // Sharp encodes on a thread of its own meanwhile.
+    const [jpeg, examined] = await Promise.all([
+      toJpeg(sharpOf(view.picture)),
+      examineView(photo, view),
+    ]);
+    if (!chosen || examined.questions.length)
+      chosen = {
+        ...examined,
+        straight: { ...jpeg, mesh: view.mesh.map(rounded) },
+      };
     if (examined.questions.length) break;
   }
-  if (!chosen) return examineView(photo, undefined);
-  const { picture, mesh } = chosen.view;
-  return {
-    ...chosen.examined,
-    straight: { ...(await toJpeg(sharpOf(picture))), mesh: mesh.map(rounded) },
-  };
+  return chosen ?? examineView(photo, undefined);
 }

@@ -19,39 +19,46 @@ export function filterMistakes(
   today: Day,
 ): Mistake[] {
   const words = foldText(query).split(" ").filter(Boolean);
-  const folded = new Map<string, string>();
+  const fold = folderFor(mistakes);
   return mistakes.filter(
     (mistake) =>
       (!subjectId || mistake.subjectId === subjectId) &&
       (!topicId || mistake.topicId === topicId) &&
       (!cause || mistake.cause === cause) &&
       (!state || stateOf(mistake, today) === state) &&
-      words.every((word) => searchText(mistake, folded).includes(word)),
+      words.every((word) => mentions(mistake, word, fold)),
   );
 }
 
 /** Folding thousands of notes on every keystroke would make typing lag. */
-const searchTexts = new WeakMap<Mistake, string>();
+const foldedTexts = new WeakMap<object, Map<string, string>>();
 
-/** `folded` holds the parts done so far: names and titles repeat, and most notes are empty. */
-function searchText(mistake: Mistake, folded: Map<string, string>): string {
-  const known = searchTexts.get(mistake);
-  if (known !== undefined) return known;
-  const { subjectId, topicId } = mistake;
-  const parts = [
-    (subjectId && findSubject(subjectId)?.name) ?? "",
-    (topicId && findTopic(topicId)?.name) ?? "",
-    mistake.pageTitle,
-    mistake.questionText,
-    mistake.note,
-    mistake.mentorNote,
-  ].map((part) => {
-    if (!folded.has(part)) folded.set(part, foldText(part));
-    return folded.get(part);
-  });
-  const text = [mistake.pageNumber, mistake.questionNumber, ...parts].join(" ");
-  searchTexts.set(mistake, text);
-  return text;
+function folderFor(mistakes: readonly Mistake[]): typeof foldText {
+  const folded = foldedTexts.get(mistakes) ?? new Map<string, string>();
+  foldedTexts.set(mistakes, folded);
+  return (text) => {
+    if (!folded.has(text)) folded.set(text, foldText(text));
+    return folded.get(text)!;
+  };
+}
+
+function mentions(
+  mistake: Mistake,
+  word: string,
+  fold: typeof foldText,
+): boolean {
+  const isIn = (text: string | undefined): boolean =>
+    !!text && fold(text).includes(word);
+  return (
+    isIn(mistake.pageTitle) ||
+    isIn(mistake.questionText) ||
+    isIn(mistake.note) ||
+    isIn(mistake.mentorNote) ||
+    isIn(findTopic(mistake.topicId ?? "")?.name) ||
+    isIn(findSubject(mistake.subjectId ?? "")?.name) ||
+    isIn(mistake.pageNumber?.toString()) ||
+    isIn(mistake.questionNumber?.toString())
+  );
 }
 
 export function isNarrowed({

@@ -56,9 +56,13 @@ function indexOf(examType: ExamType): ExamIndex {
 }
 
 /** Every id starts with its exam, as in `lgs.fen`. */
+const examByPrefix = new Map(
+  Object.keys(data).map((name) => [name.toLowerCase(), name as ExamType]),
+);
+
 function indexHolding(id: string): ExamIndex | undefined {
-  const prefix = id.slice(0, id.indexOf(".")).toUpperCase();
-  return Object.hasOwn(data, prefix) ? indexOf(prefix as ExamType) : undefined;
+  const examType = examByPrefix.get(id.slice(0, id.indexOf(".")));
+  return examType && indexOf(examType);
 }
 
 export function examOf(examType: ExamType): Exam {
