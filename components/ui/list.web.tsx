@@ -4,10 +4,12 @@ import {
   useImperativeHandle,
   useLayoutEffect,
   useRef,
-  useState,
 } from "react";
 import { Virtualizer, type VirtualizerHandle } from "virtua";
 import type { ListProps } from "@/components/ui/list-props";
+
+/** Virtua holds a position until the rows settle, and by then the last row may be another. */
+const PAST_THE_END = 1e8;
 
 /** Virtua asks for each line at every scroll event, and skips those that are the same element. */
 function onceEach(
@@ -40,10 +42,9 @@ export function List<Item>({
   const list = useRef<VirtualizerHandle>(null);
   // The header is the first line, and the margin the last.
   const lastLine = Math.ceil(items.length / columns) + 1;
-  const [opensOn] = useState(startsAtEnd ? lastLine : 0);
   useLayoutEffect(() => {
-    if (opensOn > 0) list.current?.scrollToIndex(opensOn, { align: "end" });
-  }, [opensOn]);
+    if (startsAtEnd) list.current?.scrollTo(PAST_THE_END);
+  }, [startsAtEnd]);
 
   const scroller = useRef<HTMLDivElement>(null);
   useImperativeHandle(

@@ -57,6 +57,15 @@ test("an answer streams in as step cards, and a chip asks for more", async ({
   await expect(button(page, "Full solution")).toBeInViewport();
 });
 
+test("a short screen follows quick answers to their end", async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 480 });
+  await openChat(page);
+  await ask(page, unique("Solve it with me"));
+  await button(page, "Full solution").click();
+  await expect(page.getByText("ANSWER", { exact: true })).toBeAttached();
+  await expect(button(page, "Regenerate")).toBeInViewport();
+});
+
 test("an answer can be stopped, retried, regenerated and reported", async ({
   page,
   model,

@@ -41,7 +41,7 @@ export class Mentor {
   }
 
   async answer(run: Run): Promise<void> {
-    const { userId, threadId, position, language, fileId } = run.turn;
+    const { userId, threadId, position, language } = run.turn;
     const latest = await readTurns(this.db, userId, threadId, [
       position - WATCHFUL_MESSAGES,
       position,
@@ -61,7 +61,7 @@ export class Mentor {
         await this.stream(run, exchanges, endpoint, signal);
       },
     );
-    const title = position === 1 && fileId && titleOfAnswer(run.text);
+    const title = position === 1 && !care.before && titleOfAnswer(run.text);
     if (title) await replacePlaceholderTitle(this.db, userId, threadId, title);
   }
 

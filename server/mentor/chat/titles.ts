@@ -9,9 +9,20 @@ const TITLE_LENGTH = 60;
 /** Beside a photo, anything shorter is a "solve this" that names nothing. */
 const SHORTEST_CAPTION = 25;
 
-const attachmentTitles: Record<Language, Record<FileType, string>> = {
-  tr: { image: "Fotoğraftaki soru", pdf: "PDF'teki sorular" },
-  en: { image: "Question in a photo", pdf: "Questions in a PDF" },
+const attachmentTitles: Record<
+  Language,
+  Record<FileType | "mistake", string>
+> = {
+  tr: {
+    image: "Fotoğraftaki soru",
+    pdf: "PDF'teki sorular",
+    mistake: "Yanlış defterinden bir soru",
+  },
+  en: {
+    image: "Question in a photo",
+    pdf: "Questions in a PDF",
+    mistake: "From the mistake notebook",
+  },
 };
 
 /** What a student in danger wrote is kept off the list, where anyone who holds the phone would see it. */
@@ -33,6 +44,7 @@ export function titleOfQuestion(question: {
   const topic = topicNameOf(about);
   if (topic) return clip(topic, TITLE_LENGTH);
   if (concernIn(text) === "danger") return discreetTitles[language];
+  if (about?.type === "mistake") return attachmentTitles[language].mistake;
   if (fileType && text.length < SHORTEST_CAPTION) {
     return attachmentTitles[language][fileType];
   }
