@@ -75,8 +75,8 @@ function SectionResults({
       <Card role="group" aria-label={title} className="gap-4">
         {results.map(({ id, name, net, questions, change, ratio, weak }) => (
           <View key={id} className="gap-1.5">
-            <View className="flex-row items-center gap-2">
-              <Text variant="strong" className="flex-1">
+            <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+              <Text variant="strong" className="min-w-[40%] flex-1">
                 {name}
               </Text>
               <ChangeBadge change={change} />

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { useLinkChange } from "@/hooks/parents/use-parent-links";
 import { useTranslation } from "@/hooks/ui/use-translation";
 import { api } from "@/lib/api/client";
+import { showToast } from "@/lib/feedback/toast";
 import { errorCode } from "@/shared/api/error";
 import { parentRoutes } from "@/shared/parents/routes";
 
@@ -22,7 +23,10 @@ export function CodeForm(): ReactElement {
   );
   const submit = form.handleSubmit((body) =>
     redeem.mutate(body, {
-      onSuccess: () => form.reset(),
+      onSuccess() {
+        form.reset();
+        showToast({ text: t("linked") });
+      },
       onError: (error) => form.setError("code", { message: errorCode(error) }),
     }),
   );

@@ -29,7 +29,7 @@ export function WeekdayModesField({
       <Text variant="caption">{t("mode.hint")}</Text>
       {names.map((name, weekday) => (
         <View key={name} className="flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">
+          <Text variant="label" maxFontSizeMultiplier={1.05} className="flex-1">
             {name}
           </Text>
           <View className="w-[72%]">

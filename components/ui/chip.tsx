@@ -37,7 +37,7 @@ export function Chip({
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
       className={classNames(
-        "min-h-11 min-w-11 max-w-full justify-center",
+        "min-h-11 min-w-11 max-w-full justify-center py-0.5",
         className,
       )}
       {...rest}

@@ -35,6 +35,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
+        maxFontSizeMultiplier={1.5}
         className={classNames(FIELD_TEXT, "min-h-11 px-2 py-2")}
       />
       {value !== "" && (

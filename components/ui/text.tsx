@@ -19,6 +19,22 @@ const variants = {
   code: "font-mono text-[14px] leading-[21px]",
 };
 
+/** With a phone's large text, what is read doubles. Titles and labels grow less, so that their words stay whole. */
+const mostGrowth: Record<keyof typeof variants, number> = {
+  hero: 1.2,
+  figure: 1.2,
+  title: 1.4,
+  bar: 1.3,
+  heading: 1.5,
+  strong: 1.5,
+  answer: 2,
+  body: 2,
+  label: 1.4,
+  caption: 1.6,
+  tiny: 1.4,
+  code: 2,
+};
+
 export interface TextProps extends BaseTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -34,7 +50,7 @@ export function Text({
   const colors = useColors();
   return (
     <BaseText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       className={classNames("text-foreground", variants[variant], className)}
       style={color ? { color: colors[color], ...style } : style}
       {...rest}

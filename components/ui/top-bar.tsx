@@ -49,7 +49,7 @@ export function TabHeader({ title, caption, action }: BarProps): ReactElement {
   return (
     <View className="min-h-16 w-full max-w-content flex-row items-center gap-2 self-center px-4 pt-2">
       <View className="flex-1">
-        <Text role="heading" variant="figure">
+        <Text role="heading" variant="figure" maxFontSizeMultiplier={1}>
           {title}
         </Text>
         {!!caption && <Text variant="caption">{caption}</Text>}
