@@ -5,8 +5,10 @@ import { loadTheRest } from "@/components/ui/load-later";
 import { useEntitlementCheck } from "@/hooks/billing/use-premium";
 import { useReminderSchedule } from "@/hooks/reminders/use-reminder-schedule";
 import { useOnline } from "@/hooks/ui/use-online";
-// Builds the records' schemas now, and not during the first tick.
-import "@/shared/sync/kinds";
+import { kinds } from "@/shared/sync/kinds";
+
+// Zod builds a schema on its first use, which would otherwise hold up the first tick.
+kinds.studyLog.safeParse({});
 
 /** What goes on behind a student's screens. */
 export function BackgroundWork(): ReactElement {

@@ -13,6 +13,9 @@ import {
 type Typeset = (formulas: Formula[]) => Promise<(Drawing | null)[]>;
 type Found = [key: string, drawing: Drawing | null];
 
+/** The text around a formula is drawn first, and its neighbours join the call. */
+const GATHER_MS = 20;
+
 const keyOf = ({ tex, display }: Formula): string =>
   (display ? "$$" : "$ ") + tex;
 
@@ -73,8 +76,9 @@ export class Drawings {
   }
 
   private async askServer(): Promise<void> {
-    if (this.isFetching) return;
+    if (this.isFetching || this.missing.size === 0) return;
     this.isFetching = true;
+    await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
     while (this.missing.size > 0) {
       // The latest to be wanted are the ones on screen.
       const batch = [...this.missing.values()].slice(-MAX_FORMULAS_PER_CALL);
