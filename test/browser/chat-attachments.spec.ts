@@ -2,12 +2,12 @@ import { readFile } from "node:fs/promises";
 import {
   ask,
   attach,
-  button,
   fixture,
   imagesSent,
   openChat,
   unique,
 } from "./support/chat";
+import { button } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 test("one question of a photo is picked, and reaches the mentor alone", async ({

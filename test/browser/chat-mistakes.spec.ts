@@ -3,13 +3,13 @@ import { createStudent, openAs } from "./support/accounts";
 import {
   ask,
   attach,
-  button,
   composer,
   fixture,
   imagesSent,
   openChat,
   unique,
 } from "./support/chat";
+import { button } from "./support/controls";
 import {
   card,
   darkShare,

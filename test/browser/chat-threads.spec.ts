@@ -1,7 +1,8 @@
 import type { About } from "@/shared/mentor/messages";
 import { mentorRoutes } from "@/shared/mentor/routes";
 import { examOf } from "@/shared/syllabus/syllabus";
-import { ask, button, openChat } from "./support/chat";
+import { ask, openChat } from "./support/chat";
+import { button } from "./support/controls";
 import { todaysTasks } from "./support/study";
 import { expect, test } from "./support/test";
 

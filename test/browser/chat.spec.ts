@@ -1,14 +1,8 @@
 import AxeBuilder from "@axe-core/playwright";
 import { mentorRoutes } from "@/shared/mentor/routes";
 import { openAs } from "./support/accounts";
-import {
-  ask,
-  button,
-  composer,
-  formula,
-  openChat,
-  unique,
-} from "./support/chat";
+import { ask, composer, formula, openChat, unique } from "./support/chat";
+import { button } from "./support/controls";
 import { expect, goOffline, goOnline, test } from "./support/test";
 
 const SOLUTION = `Leave $x$ alone.

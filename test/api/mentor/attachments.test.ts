@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { afterAll, expect, test } from "vitest";
 import { startScriptedModel } from "@/dev/model/scripted-model";
 import { mentorRoutes } from "@/shared/mentor/routes";
-import { ask, newQuestion, threadOf } from "@/test/support/chat";
+import { answerAgain, ask, newQuestion, threadOf } from "@/test/support/chat";
 import { httpTransport, memoryAccount } from "@/test/support/device";
 import { pageFixture, upload } from "@/test/support/files";
 import { mistakeWrites } from "@/test/support/mistakes";
@@ -105,6 +105,23 @@ test("a mistake brings its crop, its stored answer and the student's note", asyn
 
   const unknown = newQuestion({ about: { type: "mistake", mistakeId: "m2" } });
   expect((await ask(student, unknown)).outcome).toBe("attachment_missing");
+});
+
+test("a mistake's chat is titled by its answer, which Regenerate keeps once the mistake is gone", async () => {
+  const { store, sync } = memoryAccount({ transport: httpTransport(student) });
+  await store.put("mistakeItem", "m3", { createdAt: new Date().toISOString() });
+  await sync.run();
+  const question = newQuestion({ about: { type: "mistake", mistakeId: "m3" } });
+  await model.script({ match: question.text, text: "Bu bir oran sorusu." });
+  await ask(student, question);
+
+  await store.remove("mistakeItem", "m3");
+  await sync.run();
+  await expect(answerAgain(student, question)).rejects.toThrow("503");
+  expect(await threadOf(student, question)).toMatchObject({
+    title: "Bu bir oran sorusu",
+    messages: [{ role: "user" }, { text: "Bu bir oran sorusu." }],
+  });
 });
 
 test.each(["cut out", "still on its page"])(

@@ -3,12 +3,11 @@ import type { FileChooser, Page } from "@playwright/test";
 import sharp from "sharp";
 import type { ModelControl } from "@/dev/model/scripted-model";
 import { createStudent, openAs } from "./accounts";
+import { button } from "./controls";
 
 /** Tests share one model server, which picks a script by the question's text. */
 export const unique = (text: string) => `${text} ${randomUUID().slice(0, 6)}`;
 
-export const button = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true });
 export const formula = (page: Page, name: string) =>
   page.getByRole("img", { name, exact: true });
 export const composer = (page: Page) =>

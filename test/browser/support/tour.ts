@@ -25,7 +25,9 @@ const sample = (email: string) =>
 
 export async function settle(page: Page) {
   await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(page.locator("[aria-busy=true]:visible")).toHaveCount(0);
+  await expect(
+    page.locator("[aria-busy=true]:not([inert] *):visible"),
+  ).toHaveCount(0);
   await page.evaluate(async () => {
     await document.fonts.ready;
     await Promise.allSettled(
