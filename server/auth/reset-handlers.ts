@@ -51,9 +51,11 @@ export function passwordResetFeature(context: Context): Feature {
       ),
     ],
     start() {
+      const { HOST, PUBLIC_URL, TRUSTED_PROXIES } = context.settings;
+      const servesOthers = HOST !== "127.0.0.1" || TRUSTED_PROXIES > 0;
       if (!sendMail)
         log.warn("SMTP_URL is not set, so nobody can reset a password");
-      else if (!context.settings.PUBLIC_URL)
+      else if (servesOthers && !PUBLIC_URL)
         log.warn(
           "PUBLIC_URL is not set, so reset links work on this machine alone",
         );
