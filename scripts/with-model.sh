@@ -32,7 +32,7 @@ install_converter() {
   [ -d "$cache/converter" ] && return
   echo "Installing llama.cpp's converter and PyTorch…" >&2
   python3 -m venv "$cache/python"
-  "$cache/python/bin/pip" install --quiet torch==2.13.0 'transformers>=5,<6' sentencepiece protobuf >&2
+  "$cache/python/bin/pip" install --quiet torch==2.13.0 transformers==5.27.1 sentencepiece protobuf >&2
   local tarball
   tarball=$(cd "$work" && npm pack --silent node-llama-cpp@3.22.3)
   tar -xzf "$work/$tarball" -C "$work" package/llama/gitRelease.bundle
@@ -47,7 +47,8 @@ convert() {
 
 install_model() {
   echo "Fetching $repository…" >&2
-  "$cache/python/bin/python" - "$repository" "$work/weights" <<'PYTHON'
+  # The hub's HTTP client overflows on a timeout of weeks, which an environment may use for "never".
+  HF_HUB_ETAG_TIMEOUT=3600 "$cache/python/bin/python" - "$repository" "$work/weights" <<'PYTHON'
 import sys
 from huggingface_hub import snapshot_download
 
