@@ -9,7 +9,7 @@ import { Virtualizer, type VirtualizerHandle } from "virtua";
 import type { ListProps } from "@/components/ui/list-props";
 
 /** Virtua holds a position until the rows settle, and by then the last row may be another. */
-const PAST_THE_END = 1e8;
+const PAST_THE_END = 1e7;
 
 /** Virtua asks for each line at every scroll event, and skips those that are the same element. */
 function onceEach(

@@ -66,6 +66,12 @@ test("search, filters and the chart narrow the list", async ({ page }) => {
   await expect(page.getByText("1 of 1")).toBeVisible();
 });
 
+test("a long press on a card starts a selection", async ({ page }) => {
+  await openSeededNotebook(page);
+  await page.getByTestId("crop").first().click({ button: "right" });
+  await expect(page.getByText("1 selected")).toBeVisible();
+});
+
 test("a selection takes a topic, and its deletion can be undone", async ({
   page,
 }) => {
