@@ -43,8 +43,6 @@ export const CountRow = memo(function CountRow({
           enterKeyHint="next"
           inputAccessoryViewButtonLabel={t("common:actions.continue")}
           submitBehavior="submit"
-          // The same, for React Native for Web.
-          blurOnSubmit={false}
           // A browser selects a moment after the focus, which would take a quickly typed first digit.
           selectTextOnFocus={!!typed[count]}
           maxLength={5}

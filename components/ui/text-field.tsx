@@ -42,6 +42,8 @@ export function TextField({
           FIELD_TEXT,
           input.multiline ? "min-h-24" : "min-h-[50px]",
         )}
+        // React Native for Web knows only this older name.
+        blurOnSubmit={input.submitBehavior === "submit" ? false : undefined}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

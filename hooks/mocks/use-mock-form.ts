@@ -62,7 +62,6 @@ export function useMockForm({
   }));
   const entries = readings.flatMap((reading) => reading.entries);
 
-  const problem = problemOf(draft, readings, today);
   const change = useCallback(
     (changed: Partial<MockDraft>) =>
       setDraft((last) => ({ ...last, ...changed })),
@@ -88,12 +87,12 @@ export function useMockForm({
     draft,
     readings,
     entries,
-    problem: tried ? problem : undefined,
+    problem: tried ? problemOf(draft, readings, today) : undefined,
     type,
     change,
     save() {
       setTried(true);
-      if (problem) return haptic("error");
+      if (problemOf(draft, readings, today)) return haptic("error");
       if (finished.current) return;
       finished.current = true;
       allowLeaving();

@@ -1,4 +1,5 @@
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+import { join } from "node:path";
 
 interface RowsResult extends PgQueryResultHKT {
   type: Record<"rows", this["row"][]>;
@@ -15,4 +16,8 @@ export interface OpenDatabase {
   /** Upkeep for an engine that does not do its own. */
   tidy?(): Promise<void>;
   close(): Promise<void>;
+}
+
+export function embeddedFolder(dataDir: string): string {
+  return join(dataDir, "database");
 }

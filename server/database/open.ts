@@ -1,7 +1,10 @@
 import { existsSync } from "node:fs";
-import { join } from "node:path";
 import type { Logger } from "pino";
-import type { Database, OpenDatabase } from "@/server/database/database";
+import {
+  type Database,
+  embeddedFolder,
+  type OpenDatabase,
+} from "@/server/database/database";
 import { createLog } from "@/server/log";
 import type { Settings } from "@/server/settings";
 import { SetupError } from "@/server/setup-error";
@@ -26,7 +29,7 @@ export async function withExistingDatabase<Result>(
 ): Promise<Result> {
   if (
     !settings.DATABASE_URL &&
-    !existsSync(join(settings.DATA_DIR, "database"))
+    !existsSync(embeddedFolder(settings.DATA_DIR))
   ) {
     throw new SetupError(
       `There is no database in ${settings.DATA_DIR}. Use the server's DATA_DIR or DATABASE_URL.`,

@@ -28,13 +28,11 @@ export function mocksFeature(context: Context): Feature {
         mockRoutes.analyse,
         async ({ user, params, query }) => {
           const mock = await findMock(user.id, params.mockId);
-          const saved = await analysisOf(db, user.id, mock);
           // Older advice is better than none while the model is away.
-          if (
-            saved.analysisText &&
-            mentorModel(context).state().status !== "ready"
-          )
-            return saved;
+          if (mentorModel(context).state().status !== "ready") {
+            const saved = await analysisOf(db, user.id, mock);
+            if (saved.analysisText) return saved;
+          }
           await adviser.start(user.id, mock, query.language);
           return analysisOf(db, user.id, mock);
         },

@@ -19,7 +19,7 @@ export function filterMistakes(
   today: Day,
 ): Mistake[] {
   const words = foldText(query).split(" ").filter(Boolean);
-  const fold = folderFor(mistakes);
+  const fold = cachedFoldFor(mistakes);
   return mistakes.filter(
     (mistake) =>
       (!subjectId || mistake.subjectId === subjectId) &&
@@ -33,7 +33,7 @@ export function filterMistakes(
 /** Folding thousands of notes on every keystroke would make typing lag. */
 const foldedTexts = new WeakMap<object, Map<string, string>>();
 
-function folderFor(mistakes: readonly Mistake[]): typeof foldText {
+function cachedFoldFor(mistakes: readonly Mistake[]): typeof foldText {
   const folded = foldedTexts.get(mistakes) ?? new Map<string, string>();
   foldedTexts.set(mistakes, folded);
   return (text) => {
